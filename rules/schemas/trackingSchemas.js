@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { TRIP_STATUSES } from '../tracking.js';
+import { instant, oneOf, pageFields, queryFlag, uuid } from './fields.js';
+
+// `client_id` lets the server tell a repeat from a new tap, even after the first was undone.
+const queuedFields = { client_id: uuid().optional() };
+
+export const tapSchema = z.object({ ...queuedFields, at: instant.optional() });
+export const undoSchema = z.object({ ...queuedFields, action: oneOf(['arrive', 'depart']) });
+export const correctionSchema = z.object({
+  ...queuedFields,
+  arrived_at: instant.optional(),
+  departed_at: instant.optional(),
+});
+
+export const tripListQuery = z.object({
+  ...pageFields,
+  status: oneOf(TRIP_STATUSES).optional(),
+  driver_id: uuid().optional(),
+  unsettled: queryFlag,
+  working_set: queryFlag,
+});

@@ -1,0 +1,6 @@
+export const STOP_TYPES = ['pickup', 'delivery', 'fuel', 'other'];
+export const STOP_LABELS = { pickup: 'Pickup', delivery: 'Delivery', fuel: 'Fuel', other: 'Other' };
+
+export const isDockStop = (stop) => stop.type === 'pickup' || stop.type === 'delivery';
+export const firstPickup = (trip) => trip.stops.find((stop) => stop.type === 'pickup');
+export const lastDelivery = (trip) => trip.stops.findLast((stop) => stop.type === 'delivery');

@@ -1,0 +1,84 @@
+import { omit, pick } from './objects.js';
+import { PAY_TERM_FIELDS, payFaults, resolvePayTerms } from './payTerms.js';
+import { invalidFields, Refusal } from './Refusal.js';
+import { deriveTrip } from './tracking.js';
+
+const PAID_ON_FIELDS = [...PAY_TERM_FIELDS, 'line_haul', 'loaded_miles', 'empty_miles', 'driver_id'];
+const PAID_ON_STOP_FIELDS = ['id', 'type', 'address', 'time_zone', 'appt_from', 'appt_to'];
+const PLACE_FIELDS = ['lat', 'lng', 'time_zone'];
+
+const nulls = (fields) => Object.fromEntries(fields.map((field) => [field, null]));
+
+const BLANK_STOP = {
+  ...nulls([...PLACE_FIELDS, 'notes', 'arrived_at', 'departed_at']),
+  arrival_corrected: false,
+  departure_corrected: false,
+};
+
+/** Creating a trip is editing this one. */
+export const BLANK_TRIP = {
+  ...nulls([...PAY_TERM_FIELDS, 'driver_id', 'truck_id', 'trailer_id', 'line_haul', 'settlement_id']),
+  status: 'planned',
+  entered_terms: [],
+  loaded_miles: 0,
+  empty_miles: 0,
+  stops: [],
+  loads: [],
+};
+
+/** The stored stop that each edited one stands for: by id, else by type and address, else by position. */
+function matchStops(stored, edited) {
+  const unclaimed = new Set(stored);
+  const matches = edited.map(() => null);
+  const claim = (isMatch) =>
+    edited.forEach((stop, index) => {
+      matches[index] ??= [...unclaimed].find((candidate) => isMatch(candidate, stop, index));
+      unclaimed.delete(matches[index]);
+    });
+  claim((candidate, stop) => candidate.id === stop.id);
+  claim((candidate, stop) => !stop.id && candidate.type === stop.type && candidate.address === stop.address);
+  claim((candidate, stop, index) => !stop.id && !candidate.arrived_at && candidate === stored[index]);
+  if ([...unclaimed].some((stop) => stop.arrived_at)) throw new Refusal('stop_visited');
+  return matches;
+}
+
+function mergeStops(stored, edited, newId) {
+  const matches = matchStops(stored, edited);
+  return edited.map((stop, index) => {
+    const match = matches[index];
+    const kept = match && (match.address === stop.address ? match : omit(match, PLACE_FIELDS));
+    // A new stop never takes the sender's id: a duplicated trip would claim the original's stops.
+    return { ...BLANK_STOP, ...kept, ...stop, id: match?.id ?? newId(), seq: index + 1 };
+  });
+}
+
+const payBasis = (trip) =>
+  JSON.stringify([pick(trip, PAID_ON_FIELDS), trip.stops.map((stop) => pick(stop, PAID_ON_STOP_FIELDS))]);
+
+function checkEdit(before, after) {
+  if (before.settlement_id && payBasis(before) !== payBasis(after)) throw new Refusal('trip_locked');
+  if (before.status === 'delivered') {
+    const isStillDelivered = after.stops.some((stop) => stop.type === 'delivery' && stop.departed_at);
+    if (after.driver_id !== before.driver_id || !isStillDelivered) throw new Refusal('trip_delivered');
+  }
+  if (before.status === 'in_progress' && !after.driver_id) throw new Refusal('trip_needs_driver');
+  const faults = payFaults(after);
+  if (faults) throw invalidFields(faults);
+}
+
+/** The trip after validated changes. `driverTerms` are those of the driver it will then have. */
+export function editTrip(trip, changes, { driverTerms, newId }) {
+  const edited = {
+    ...trip,
+    ...changes,
+    ...resolvePayTerms(trip, changes, driverTerms),
+    stops: changes.stops ? mergeStops(trip.stops, changes.stops, newId) : trip.stops,
+    loads: (changes.loads ?? trip.loads).map((load, index) => ({
+      ...nulls(['pieces', 'broker_ref']),
+      ...load,
+      id: trip.loads[index]?.id ?? newId(),
+    })),
+  };
+  checkEdit(trip, edited);
+  return deriveTrip(edited);
+}

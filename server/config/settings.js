@@ -1,0 +1,54 @@
+import { isIPv4 } from 'node:net';
+import path from 'node:path';
+import * as z from 'zod';
+
+const count = z.coerce.number().int().min(0);
+
+const environmentSchema = z.object({
+  PORT: count.max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  DATA_DIR: z.string().default('trucking-data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SIGNIN_STAND_IN: z.stringbool().default(false),
+  RATE_LIMIT_PER_MINUTE: count.min(1).default(1200),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  ALLOWED_ORIGINS: z.string().default(''),
+  SENTRY_DSN: z.url().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+});
+
+const isLoopback = (host) => host === 'localhost' || host === '::1' || (isIPv4(host) && host.startsWith('127.'));
+
+export function readSettings(environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const { data: env, error } = environmentSchema.safeParse(given);
+  if (error) throw new Error(`The settings are not valid.\n${z.prettifyError(error)}`);
+
+  const publicHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : 'localhost';
+  if (env.SIGNIN_STAND_IN && !(isLoopback(env.HOST) && isLoopback(publicHost))) {
+    throw new Error(
+      'SIGNIN_STAND_IN lets anyone sign in as anyone, so HOST and PUBLIC_URL must be loopback addresses.',
+    );
+  }
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl: env.PUBLIC_URL?.replace(/\/$/, ''),
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `Trucking Management <no-reply@${publicHost}>`,
+    signInStandIn: env.SIGNIN_STAND_IN,
+    rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    trustedProxies: env.TRUSTED_PROXIES,
+    allowedOrigins: env.ALLOWED_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    sentryDsn: env.SENTRY_DSN,
+    logLevel: env.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,59 @@
+import sql from 'sql-template-tag';
+import { omit } from '#rules/objects';
+import { insertRow, insertRows, updateRow } from './rowModel.js';
+
+/** The select list of a whole trip, with its stops and loads, from `trips`. */
+export const WHOLE_TRIP = sql`
+  trips.*,
+  (SELECT json_agg(stop ORDER BY seq) FROM (
+    SELECT id, trip_id, seq, type, address, lat, lng, time_zone, iso(appt_from) AS appt_from, iso(appt_to) AS appt_to,
+      iso(arrived_at) AS arrived_at, iso(departed_at) AS departed_at, arrival_corrected, departure_corrected, notes
+    FROM stops WHERE company_id = trips.company_id AND trip_id = trips.id) AS stop) AS stops,
+  (SELECT coalesce(json_agg(load ORDER BY seq), '[]') FROM (
+    SELECT id, trip_id, seq, commodity, weight_lb, pieces, broker_ref
+    FROM loads WHERE company_id = trips.company_id AND trip_id = trips.id) AS load) AS loads`;
+
+export const findTrips = (db, ids) =>
+  db.many(sql`SELECT ${WHOLE_TRIP} FROM trips WHERE company_id = current_company() AND id = ANY (${ids})`);
+
+export const findTrip = async (db, id) => (await findTrips(db, [id]))[0] ?? null;
+
+/** Reads after it has the lock, so that the stops are as fresh as the trip's own row. */
+export async function lockTrip(db, id) {
+  await db.one(sql`SELECT FROM trips WHERE company_id = current_company() AND id = ${id} FOR NO KEY UPDATE`);
+  return findTrip(db, id);
+}
+
+export async function lockTripOfStop(db, stopId) {
+  const stop = await db.one(sql`SELECT trip_id FROM stops WHERE company_id = current_company() AND id = ${stopId}`);
+  return stop && lockTrip(db, stop.trip_id);
+}
+
+const ownColumns = (trip) => ({ ...omit(trip, ['stops', 'loads', 'version']), updated_at: 'now' });
+
+const insertParts = (db, table, trip) =>
+  insertRows(
+    db,
+    table,
+    trip[table].map((part, index) => ({ ...part, trip_id: trip.id, seq: index + 1 })),
+  );
+
+/** False if a trip with this id exists already. */
+export async function insertTrip(db, trip) {
+  if (!(await insertRow(db, 'trips', ownColumns(trip)))) return false;
+  await insertParts(db, 'stops', trip);
+  await insertParts(db, 'loads', trip);
+  return true;
+}
+
+export async function updateTrip(db, before, after) {
+  await updateRow(db, 'trips', after.id, ownColumns(after));
+  if (after.stops !== before.stops) {
+    await db.many(sql`DELETE FROM stops WHERE company_id = current_company() AND trip_id = ${after.id}`);
+    await insertParts(db, 'stops', after);
+  }
+  if (after.loads !== before.loads) {
+    await db.many(sql`DELETE FROM loads WHERE company_id = current_company() AND trip_id = ${after.id}`);
+    await insertParts(db, 'loads', after);
+  }
+}

@@ -1,0 +1,81 @@
+import { STATUS_CODES } from 'node:http';
+import pLimit from 'p-limit';
+import { WebSocketServer } from 'ws';
+import { CLOSE_AND_RESYNC } from '#rules/protocol';
+import { Refusal } from '#rules/Refusal';
+import { admitCaller, runUseCase } from './middleware/useCaseRunner.js';
+import { ROUTE_TABLE } from './routes/routeTable.js';
+import { createBroadcaster, sendFrame } from './services/realtime/broadcaster.js';
+import { asRefusal } from './utils/asRefusal.js';
+import { ensure, found } from './utils/guards.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const MAX_WAITING_FRAMES = 1000;
+const POLICY_VIOLATION = 1008;
+const GOING_AWAY = 1001;
+
+const EVENTS = new Map(ROUTE_TABLE.filter(({ event }) => event).map((entry) => [entry.event, entry]));
+
+function readFrame(bytes) {
+  try {
+    return JSON.parse(bytes) ?? {};
+  } catch (cause) {
+    throw new Refusal('invalid_json', { cause });
+  }
+}
+
+async function answerFrame(services, socket, claims, bytes) {
+  let client_id;
+  try {
+    const { type, data } = readFrame(bytes);
+    if (type === 'ping') return sendFrame(socket, 'pong', {});
+    client_id = typeof data?.client_id === 'string' ? data.client_id : undefined;
+    const result = await runUseCase(services, found(EVENTS.get(type)), claims, () => ({ body: data }));
+    if (client_id) sendFrame(socket, 'message.ack', { ...result, client_id });
+  } catch (error) {
+    const refusal = asRefusal(error, services.logger);
+    sendFrame(socket, 'message.error', { client_id, error: refusal, status: refusal.status });
+  }
+}
+
+function serve(services, socket, claims) {
+  const expiry = setTimeout(() => socket.close(CLOSE_AND_RESYNC), claims.exp * 1000 - Date.now());
+  const inTurn = pLimit(1);
+  socket.once('close', () => clearTimeout(expiry));
+  socket.on('error', () => socket.terminate());
+  socket.on('message', (bytes) => {
+    if (inTurn.pendingCount >= MAX_WAITING_FRAMES) socket.close(POLICY_VIOLATION);
+    else inTurn(answerFrame, services, socket, claims, bytes);
+  });
+}
+
+/** Serves `/ws?token=`. Returns a function that closes every socket. */
+export async function attachSocketServer(httpServer, services) {
+  const { database, tokens, logger } = services;
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 2000 });
+  const broadcaster = createBroadcaster(services);
+  await database.watchChanges(broadcaster);
+
+  httpServer.on('upgrade', async (request, connection, head) => {
+    connection.on('error', () => connection.destroy());
+    try {
+      const url = new URL(request.url, 'ws://server');
+      ensure(url.pathname === '/ws', 'not_found');
+      const claims = tokens.readAccess(url.searchParams.get('token'));
+      const { member } = await database.transaction((db) => admitCaller(db, 'member', claims));
+      sockets.handleUpgrade(request, connection, head, (socket) => {
+        broadcaster.add({ socket, member, sessionId: claims.sid });
+        serve(services, socket, claims);
+      });
+    } catch (error) {
+      const { status } = asRefusal(error, logger);
+      connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
+    }
+  });
+
+  return async () => {
+    sockets.close();
+    await broadcaster.finish();
+    sockets.clients.forEach((socket) => socket.close(GOING_AWAY));
+  };
+}
