@@ -15,6 +15,7 @@ CREATE TABLE trips (
   detention_rate pay_rate,
   detention_free_minutes int,
   entered_terms jsonb NOT NULL DEFAULT '[]',
+  hours_left jsonb,
   loaded_miles int NOT NULL CHECK (loaded_miles BETWEEN 0 AND 9999),
   empty_miles int NOT NULL CHECK (empty_miles BETWEEN 0 AND 9999),
   earnings money_amount NOT NULL,
