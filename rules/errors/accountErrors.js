@@ -5,4 +5,7 @@ export const accountErrors = {
   already_member: [409, 'You already belong to a company.'],
   last_admin: [409, 'A company needs an admin. Make someone else an admin first.'],
   mail_failed: [503, 'The code could not be e-mailed. Try again shortly.'],
+  passkey_not_accepted: [400, 'That passkey could not be checked. Try again, or use a code.'],
+  passkey_unknown: [400, 'That passkey has been removed, or is for another e-mail address. Use a code instead.'],
+  too_many_passkeys: [409, ({ limit }) => `You have the limit of ${limit} passkeys. Remove one first.`],
 };
