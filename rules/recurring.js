@@ -1,0 +1,31 @@
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { dayOf, shiftDay } from './days.js';
+import { absoluteMoney, compareMoney, isNegative, isPositive, negateMoney, subtractMoney, sumMoney } from './money.js';
+
+export const FREQUENCY_LABELS = { week: 'Weekly', month: 'Monthly' };
+
+// Counted from the start each time, so that the 31st comes back after a short month.
+const dueDate = ({ every, starts_on }, index) =>
+  every === 'week' ? shiftDay(starts_on, 7 * index) : dayOf(addMonths(parseISO(starts_on), index));
+
+/** The `{ date, amount }` that a rule yields next, or null once it has ended or reached its cap. */
+export function nextInstalment(rule) {
+  const date = dueDate(rule, rule.yielded_count);
+  if (rule.ends_on && date > rule.ends_on) return null;
+  const room = rule.cap && subtractMoney(rule.cap, rule.yielded_total);
+  if (!room || compareMoney(room, absoluteMoney(rule.amount)) >= 0) return { date, amount: rule.amount };
+  return isPositive(room) ? { date, amount: isNegative(rule.amount) ? negateMoney(room) : room } : null;
+}
+
+/** The instalments that fall due up to a day and have not been yielded, and the rule once they have. */
+export function dueInstalments(rule, until) {
+  const instalments = [];
+  let after = rule;
+  for (let next = nextInstalment(after); next && next.date <= until; next = nextInstalment(after)) {
+    instalments.push(next);
+    const yielded_total = sumMoney([after.yielded_total, absoluteMoney(next.amount)]);
+    after = { ...after, yielded_count: after.yielded_count + 1, yielded_total };
+  }
+  return { instalments, rule: after };
+}
