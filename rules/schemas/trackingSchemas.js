@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { TRIP_STATUSES } from '../tracking.js';
-import { instant, oneOf, pageFields, queryFlag, uuid } from './fields.js';
+import { day, instant, oneOf, optionalText, pageFields, queryFlag, uuid } from './fields.js';
 
 // `client_id` lets the server tell a repeat from a new tap, even after the first was undone.
 const queuedFields = { client_id: uuid().optional() };
@@ -13,10 +13,19 @@ export const correctionSchema = z.object({
   departed_at: instant.optional(),
 });
 
-export const tripListQuery = z.object({
-  ...pageFields,
-  status: oneOf(TRIP_STATUSES).optional(),
-  driver_id: uuid().optional(),
-  unsettled: queryFlag,
-  working_set: queryFlag,
-});
+export const tripListQuery = z
+  .object({
+    ...pageFields,
+    q: optionalText(300),
+    status: oneOf(TRIP_STATUSES).optional(),
+    driver_id: uuid().optional(),
+    unassigned: queryFlag,
+    from: day.optional(),
+    to: day.optional(),
+    unsettled: queryFlag,
+    working_set: queryFlag,
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The last day cannot be before the first.',
+  });

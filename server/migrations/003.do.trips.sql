@@ -22,6 +22,8 @@ CREATE TABLE trips (
   extras jsonb NOT NULL DEFAULT '[]',
   total_pay money_amount NOT NULL,
   pickup_at timestamptz NOT NULL,
+  pickup_on date NOT NULL,
+  search_text text NOT NULL,
   delivered_on date,
   settlement_id uuid,
   version int NOT NULL DEFAULT 1,
@@ -77,6 +79,17 @@ CREATE TABLE loads (
   FOREIGN KEY (company_id, trip_id) REFERENCES trips
 );
 CALL keep_within_company('loads');
+
+-- One row for each word that finds a trip. Under row-level security LIKE uses no index, but a range of terms does.
+CREATE TABLE trip_terms (
+  company_id uuid NOT NULL DEFAULT current_company(),
+  term text COLLATE "C" NOT NULL,
+  pickup_at timestamptz NOT NULL,
+  trip_id uuid NOT NULL,
+  PRIMARY KEY (company_id, term, pickup_at, trip_id),
+  FOREIGN KEY (company_id, trip_id) REFERENCES trips
+);
+CALL keep_within_company('trip_terms');
 
 CREATE TABLE trip_events (
   company_id uuid NOT NULL DEFAULT current_company(),
