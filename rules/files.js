@@ -1,0 +1,13 @@
+export const PDF = 'application/pdf';
+
+/** The types that can be uploaded, each with the extension that it is saved under. */
+export const FILE_EXTENSIONS = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+  'image/heif': 'heic',
+  [PDF]: 'pdf',
+};
+
+export const PHOTO_LONG_EDGE = 2000;
+export const JOINED_DOCUMENT_BYTES = 50 * 1024 * 1024;

@@ -1,0 +1,59 @@
+import { createHmac } from 'node:crypto';
+import { JOINED_DOCUMENT_BYTES } from '#rules/files';
+import { LIMITS } from '#rules/limits';
+import { deleteUnusedFiles } from '../../models/fileModel.js';
+import { findRow, insertRow } from '../../models/rowModel.js';
+import { ensure } from '../../utils/guards.js';
+import { runInWorker } from '../workers/runInWorker.js';
+import { eraseFromDisk, pathOf, writeToDisk } from './fileFolder.js';
+
+// `context` is that of a controller with its own transactions: `{ transaction, member, services }`.
+
+async function runFileTask(name, input) {
+  // sharp asks to be loaded by the main thread first, so that its libraries outlive the workers.
+  await import('sharp');
+  return runInWorker(new URL('./fileTasks.js', import.meta.url), name, input);
+}
+
+/** Stores what `prepare` makes under `key`, unless that has been done. The bytes reach the disk before the row. */
+async function storeOnce({ transaction, member, services }, key, prepare) {
+  const { dataDir } = services.settings;
+  let file = await transaction((db) => findRow(db, 'files', key));
+  if (!file) {
+    const { mime, pages, ...content } = await prepare();
+    const stored_as = await writeToDisk(dataDir, content);
+    const row = { id: key, stored_as, mime, pages, bytes: content.bytes.length, uploaded_by: member.id };
+    file = await transaction(async (db) => (await insertRow(db, 'files', row)) ?? findRow(db, 'files', key));
+    if (file.stored_as !== stored_as) await eraseFromDisk(dataDir, stored_as);
+  }
+  ensure(file.uploaded_by === member.id, 'already_exists');
+  return file;
+}
+
+export const storeUpload = (context, key, bytes) => storeOnce(context, key, () => runFileTask('prepareUpload', bytes));
+
+/** The same pages always get the same key, so a repeated request finds the PDF that the first one made. */
+function joinedKey({ member, services }, files) {
+  const names = [member.id, ...files.map((file) => file.stored_as)];
+  const digest = createHmac('sha256', services.secret).update(`pages ${names}`).digest('hex');
+  return digest.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
+/** The one file that holds all of `files`: itself if there is only one, else a new PDF. */
+export async function joinFiles(context, files) {
+  if (files.length === 1) return files[0];
+  const total = (field) => files.reduce((sum, file) => sum + file[field], 0);
+  ensure(total('pages') <= LIMITS.pagesPerDocument, 'too_many_pages');
+  ensure(total('bytes') <= JOINED_DOCUMENT_BYTES, 'document_too_large');
+  const parts = files.map(({ mime, stored_as }) => ({
+    mime,
+    path: pathOf(context.services.settings.dataDir, stored_as),
+  }));
+  return storeOnce(context, joinedKey(context, files), () => runFileTask('joinPages', parts));
+}
+
+/** Erases the files of deleted documents, and old uploads that were never attached to anything. */
+export async function sweepFiles({ transaction, services }) {
+  const unused = await transaction(deleteUnusedFiles);
+  await Promise.all(unused.map((file) => eraseFromDisk(services.settings.dataDir, file.stored_as)));
+}
