@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { MESSAGES_KEPT } from '../chat.js';
 import { LIMITS } from '../limits.js';
-import { instant, optionalText, pageFields, queryFlag, uuid, wholeNumber } from './fields.js';
+import { storageKey } from './documentSchemas.js';
+import { instant, optional, optionalText, pageFields, queryFlag, uuid, wholeNumber } from './fields.js';
 
 const CHOOSE_PERSON = 'Choose one other person.';
 
@@ -33,7 +34,7 @@ export const newMessageSchema = z
     client_id: uuid(),
     conversation_id: uuid(),
     body: optionalText(LIMITS.messageCharacters),
-    attachment_key: optionalText(),
+    attachment_key: optional(storageKey),
     attachment_name: optionalText(255),
   })
   .refine(({ body, attachment_key }) => body || attachment_key, {

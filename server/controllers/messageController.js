@@ -3,6 +3,7 @@ import { findConversation, lockConversation } from '../models/conversationModel.
 import { countUnread, findSentMessage } from '../models/messageModel.js';
 import { findRows, insertRow, updateRow } from '../models/rowModel.js';
 import { openTripChannel } from '../services/chat/tripChannels.js';
+import { attachableFile } from '../services/files/fileAccess.js';
 import { ensure } from '../utils/guards.js';
 
 async function ensureMayWrite(db, member, conversation) {
@@ -14,6 +15,12 @@ async function ensureMayWrite(db, member, conversation) {
     pair.every(({ active }) => active),
     'recipient_left',
   );
+}
+
+async function attachmentOf(db, member, { attachment_key, attachment_name }) {
+  if (!attachment_key) return {};
+  const { mime } = await attachableFile(db, member, attachment_key, 'attachment_key');
+  return { attachment_key, attachment_name, attachment_mime: mime };
 }
 
 function saveReadMark(db, member, conversation, mark, changes) {
@@ -35,6 +42,7 @@ export async function sendMessage({ db, member, body, now }) {
     conversation_id,
     client_id,
     body: body.body,
+    ...(await attachmentOf(db, member, body)),
     sender_id: member.id,
     seq: conversation.message_count + 1,
     sent_at: nextSentAt(conversation, now),

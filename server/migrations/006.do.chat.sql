@@ -34,7 +34,7 @@ CREATE TABLE messages (
   sender_id uuid NOT NULL,
   client_id uuid NOT NULL,
   body text,
-  attachment_key text,
+  attachment_key uuid,
   attachment_mime text,
   attachment_name text,
   sent_at timestamptz(3) NOT NULL,
