@@ -24,7 +24,9 @@ function securityHeaders({ sentryDsn }) {
   return helmet({ contentSecurityPolicy: { directives } });
 }
 
-function markApiReply(_request, response, next) {
+function markApiReply(request, response, next) {
+  // `fetch` adds no-cache to a request that has If-None-Match, and Express would then never answer 304.
+  delete request.headers['cache-control'];
   response.set({ [API_MARK_HEADER]: '1', 'Cache-Control': 'no-store' });
   next();
 }

@@ -8,7 +8,7 @@ dotenv.config({ quiet: true });
 try {
   const settings = readSettings(process.env);
   const { url, stop } = await launchServer(settings);
-  console.log(`Trucking Management is at ${settings.publicUrl ?? url}`);
+  console.log(`Trucking Management is at ${settings.publicUrl ?? url.replace('127.0.0.1', 'localhost')}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 } catch (error) {
   console.error(error.message);

@@ -11,6 +11,7 @@ import { ensure, found } from './utils/guards.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_WAITING_FRAMES = 1000;
+const HEARTBEAT_MS = 30_000;
 const POLICY_VIOLATION = 1008;
 const GOING_AWAY = 1001;
 
@@ -28,8 +29,9 @@ async function answerFrame(services, socket, claims, bytes) {
   let client_id;
   try {
     const { type, data } = readFrame(bytes);
-    if (type === 'ping') return sendFrame(socket, 'pong', {});
     client_id = typeof data?.client_id === 'string' ? data.client_id : undefined;
+    await services.allowance.spend(claims);
+    if (type === 'ping') return sendFrame(socket, 'pong', {});
     const result = await runUseCase(services, found(EVENTS.get(type)), claims, () => ({ body: data }));
     if (client_id) sendFrame(socket, 'message.ack', { ...result, client_id });
   } catch (error) {
@@ -38,9 +40,22 @@ async function answerFrame(services, socket, claims, bytes) {
   }
 }
 
+/** A phone that drives out of range says no goodbye. The pings also keep a proxy from closing a quiet socket. */
+function dropWhenSilent(socket) {
+  let hasAnswered = true;
+  const heartbeat = setInterval(() => {
+    if (!hasAnswered) return socket.terminate();
+    hasAnswered = false;
+    socket.ping();
+  }, HEARTBEAT_MS);
+  socket.on('pong', () => (hasAnswered = true));
+  socket.once('close', () => clearInterval(heartbeat));
+}
+
 function serve(services, socket, claims) {
   const expiry = setTimeout(() => socket.close(CLOSE_AND_RESYNC), claims.exp * 1000 - Date.now());
   const inTurn = pLimit(1);
+  dropWhenSilent(socket);
   socket.once('close', () => clearTimeout(expiry));
   socket.on('error', () => socket.terminate());
   socket.on('message', (bytes) => {
@@ -51,7 +66,7 @@ function serve(services, socket, claims) {
 
 /** Serves `/ws?token=`. Returns a function that closes every socket. */
 export async function attachSocketServer(httpServer, services) {
-  const { database, tokens, logger } = services;
+  const { database, tokens, allowance, logger } = services;
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 2000 });
   const broadcaster = createBroadcaster(services);
   await database.watchChanges(broadcaster);
@@ -59,17 +74,25 @@ export async function attachSocketServer(httpServer, services) {
   httpServer.on('upgrade', async (request, connection, head) => {
     connection.on('error', () => connection.destroy());
     try {
-      const url = new URL(request.url, 'ws://server');
-      ensure(url.pathname === '/ws', 'not_found');
-      const claims = tokens.readAccess(url.searchParams.get('token'));
-      const { member } = await database.transaction((db) => admitCaller(db, 'member', claims));
+      const [pathname, query] = request.url.split('?');
+      ensure(pathname === '/ws', 'not_found');
+      const claims = tokens.readAccess(new URLSearchParams(query).get('token'));
+      await allowance.spend(claims);
+      // Rights that change while they are being read are announced before there is a socket to close.
+      let changesBefore, member;
+      do {
+        changesBefore = broadcaster.accessChanges();
+        ({ member } = await database.transaction((db) => admitCaller(db, 'member', claims)));
+      } while (changesBefore !== broadcaster.accessChanges());
       sockets.handleUpgrade(request, connection, head, (socket) => {
         broadcaster.add({ socket, member, sessionId: claims.sid });
         serve(services, socket, claims);
       });
     } catch (error) {
       const { status } = asRefusal(error, logger);
-      connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
+      connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
+        connection.destroy(),
+      );
     }
   });
 

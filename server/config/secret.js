@@ -1,19 +1,26 @@
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { flushToDisk } from '../utils/flushToDisk.js';
 
-/** The key that signs tokens and file links. It is made on the first start and kept in the data folder. */
-export async function loadSecret(dataDir) {
-  const file = path.join(dataDir, 'secret');
+/** Linking a finished file is atomic, so processes that start together agree on one secret. */
+async function createSecret(file) {
   const candidate = `${file}.${randomUUID()}`;
-  // Linking a finished file is atomic, so processes that start together agree on one secret.
   try {
     await writeFile(candidate, randomBytes(32), { mode: 0o600, flush: true });
     await link(candidate, file);
+    await flushToDisk(path.dirname(file));
   } catch (error) {
     if (error.code !== 'EEXIST') throw error;
   } finally {
     await rm(candidate, { force: true });
   }
+}
+
+/** The key that signs tokens and file links. It is made on the first start and kept in the data folder. */
+export async function loadSecret(dataDir) {
+  const file = path.join(dataDir, 'secret');
+  if (!existsSync(file)) await createSecret(file);
   return createSecretKey(await readFile(file));
 }

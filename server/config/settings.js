@@ -3,6 +3,14 @@ import path from 'node:path';
 import * as z from 'zod';
 
 const count = z.coerce.number().int().min(0);
+const list = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Expected 32 bytes, as AB:CD:…');
 
 const environmentSchema = z.object({
   PORT: count.max(65_535).default(4000),
@@ -18,7 +26,10 @@ const environmentSchema = z.object({
   SIGNIN_STAND_IN: z.stringbool().default(false),
   RATE_LIMIT_PER_MINUTE: count.min(1).default(1200),
   TRUSTED_PROXIES: z.string().default('loopback'),
-  ALLOWED_ORIGINS: z.string().default(''),
+  ALLOWED_ORIGINS: list,
+  APPLE_APP_ID: z.string().optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)),
   SENTRY_DSN: z.url().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
@@ -47,7 +58,10 @@ export function readSettings(environment) {
     signInStandIn: env.SIGNIN_STAND_IN,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
     trustedProxies: env.TRUSTED_PROXIES,
-    allowedOrigins: env.ALLOWED_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    allowedOrigins: env.ALLOWED_ORIGINS,
+    appleAppId: env.APPLE_APP_ID,
+    androidPackage: env.ANDROID_PACKAGE,
+    androidCertificates: env.ANDROID_CERT_SHA256,
     sentryDsn: env.SENTRY_DSN,
     logLevel: env.LOG_LEVEL,
   };

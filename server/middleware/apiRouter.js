@@ -1,36 +1,43 @@
 import { promisify } from 'node:util';
 import express from 'express';
-import { rateLimit } from 'express-rate-limit';
 import { LIMITS } from '#rules/limits';
-import { Refusal } from '#rules/Refusal';
 import { FileReply } from '../utils/FileReply.js';
+import { ensure } from '../utils/guards.js';
+import { JsonReply } from '../utils/JsonReply.js';
 import { runUseCase } from './useCaseRunner.js';
+
+const readJson = express.json({ limit: LIMITS.jsonBytes });
+
+/** A body that went unread would pass for an edit that changes nothing. */
+function refuseOtherBodies(request, _response, next) {
+  const isUnread = request.is('json') === false && request.get('content-length') !== '0';
+  ensure(!isUnread, 'invalid_json', { message: 'Send JSON, with Content-Type: application/json.' });
+  next();
+}
 
 function sendResult(response, entry, result) {
   if (result === undefined) response.status(204).end();
   else if (result instanceof FileReply) response.attachment(result.filename.replace(/[/\\]/g, '-')).send(result.bytes);
+  else if (result instanceof JsonReply) response.type('json').send(result.bytes);
   else response.status(entry.status ?? 200).json(result);
 }
 
 export function apiRouter(routeTable, services) {
-  const readToken = (request, _response, next) => {
+  async function readToken(request, _response, next) {
     request.claims = services.tokens.readAccess(request.get('authorization')?.replace(/^Bearer /i, ''));
+    await services.allowance.spend(request.claims);
     next();
-  };
-  const limitEachUser = rateLimit({
-    limit: services.settings.rateLimitPerMinute,
-    keyGenerator: (request) => request.claims.sub,
-    handler: (_request, _response, next) => next(new Refusal('too_many_requests')),
-  });
-  const readJson = express.json({ limit: LIMITS.jsonBytes });
+  }
 
   const router = express.Router();
   for (const entry of routeTable) {
-    const gate = entry.access === 'public' ? [] : [readToken, limitEachUser];
-    router[entry.method](entry.path, ...gate, readJson, async (request, response) => {
+    const gate = entry.access === 'public' ? [] : [readToken];
+    const parsers = entry.body && !entry.receive ? [refuseOtherBodies, readJson] : [];
+    router[entry.method](entry.path, ...gate, ...parsers, async (request, response) => {
       const result = await runUseCase(services, entry, request.claims, async () => {
         if (entry.receive) await promisify(entry.receive)(request, response);
-        return request;
+        const { params, query, body, file, ip, protocol, host } = request;
+        return { params, query, body, file, ip, origin: services.settings.publicUrl ?? `${protocol}://${host}` };
       });
       sendResult(response, entry, result);
     });

@@ -19,12 +19,13 @@ export async function admitCaller(db, access, claims) {
   return caller;
 }
 
-const validate = (entry, { params = {}, query = {}, body = {}, file, ip }) => ({
+const validate = (entry, { params = {}, query = {}, body = {}, file, ip, origin }) => ({
   params: found((entry.params ?? ID_PARAMS).safeParse(params).data),
   query: entry.query && parseOrRefuse(entry.query, query),
   body: entry.body && parseOrRefuse(entry.body, body),
   file,
   ip,
+  origin,
 });
 
 /**

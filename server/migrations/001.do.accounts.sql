@@ -9,10 +9,11 @@ CREATE FUNCTION iso(at timestamptz) RETURNS text LANGUAGE sql STABLE
 RETURN to_char(at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 -- FORCE holds the table's owner to the policy too. A migration that rewrites rows lifts it while it does.
+-- The subquery hides the company from the planner, so that a plan kept from a small company suits a large one.
 CREATE PROCEDURE keep_within_company(name regclass, company_column text DEFAULT 'company_id') LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', name);
-  EXECUTE format('CREATE POLICY own_company ON %s USING (%I = current_company())', name, company_column);
+  EXECUTE format('CREATE POLICY own_company ON %s USING (%I = (SELECT current_company()))', name, company_column);
 END $$;
 
 CREATE TABLE installation (
@@ -83,6 +84,21 @@ CREATE UNIQUE INDEX members_one_company_each ON members (user_id) WHERE active;
 CALL keep_within_company('members');
 CREATE POLICY own_membership ON members FOR SELECT
 USING (active AND user_id = nullif(current_setting('app.user_id', true), '')::uuid);
+
+CREATE FUNCTION enter_session(session_id uuid) RETURNS json LANGUAGE plpgsql AS $$
+DECLARE
+  person users;
+  member members;
+BEGIN
+  SELECT users.* INTO person FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = session_id;
+  IF NOT FOUND THEN RETURN NULL; END IF;
+  PERFORM set_config('app.user_id', person.id::text, true);
+  SELECT * INTO member FROM members WHERE user_id = person.id AND active;
+  PERFORM set_config('app.company_id', coalesce(member.company_id::text, ''), true);
+  RETURN json_build_object(
+    'user', json_build_object('id', person.id, 'email', person.email),
+    'member', CASE WHEN member.active THEN member END);
+END $$;
 
 CREATE TABLE invites (
   code char(6) PRIMARY KEY,

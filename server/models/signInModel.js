@@ -1,3 +1,4 @@
+import pg from 'pg';
 import sql from 'sql-template-tag';
 
 const SESSION_END = sql`now() + interval '90 days'`;
@@ -42,15 +43,10 @@ export const deleteSession = (db, id) => db.one(sql`DELETE FROM sessions WHERE i
 
 /** The user and membership behind a session. It also opens row-level security to that member's company. */
 export async function enterSession(db, sessionId) {
-  const user = await db.one(sql`
-    SELECT set_config('app.user_id', users.id::text, true) AS id, email
-    FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ${sessionId}`);
-  if (!user) return null;
-  const member = await db.one(sql`
-    SELECT *, set_config('app.company_id', company_id::text, true)::uuid AS company_id
-    FROM members WHERE user_id = ${user.id} AND active`);
-  db.companyId = member?.company_id ?? null;
-  return { user, member };
+  // Sent as text, so that it shares a round trip with BEGIN.
+  const [{ caller }] = (await db.script(`SELECT enter_session(${pg.escapeLiteral(sessionId)}) AS caller`)).rows;
+  db.companyId = caller?.member?.company_id ?? null;
+  return caller;
 }
 
 export async function countAttempt(db, key, minutes, step) {
@@ -62,3 +58,9 @@ export async function countAttempt(db, key, minutes, step) {
     RETURNING count`);
   return count;
 }
+
+export const deleteExpiredRows = (db) =>
+  db.script(`
+    DELETE FROM sign_in_codes WHERE expires_at < now();
+    DELETE FROM sessions WHERE expires_at < now();
+    DELETE FROM attempt_counts WHERE expires_at < now()`);

@@ -1,11 +1,16 @@
 import pg from 'pg';
+import { Refusal } from '#rules/Refusal';
 
 const RECONNECT_MS = 500;
+const LIVENESS = { connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
+// Compiling a query costs far more than any of ours takes to run, and the type parsers read ISO dates alone.
+const SESSION_SETTINGS = '-c jit=off -c DateStyle=ISO';
 
 /** A PostgreSQL server, which any number of processes may share. */
-export function openPostgresEngine(connectionString, poolOptions, logger) {
-  const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const pool = new pg.Pool({ ...connection, ...poolOptions });
+export function openPostgresEngine(connectionString, clientOptions, logger) {
+  const connection = { connectionString, options: SESSION_SETTINGS, ...LIVENESS };
+  const pool = new pg.Pool({ ...connection, ...clientOptions, idleTimeoutMillis: 300_000 });
   const logLoss = (error) => logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
@@ -14,7 +19,15 @@ export function openPostgresEngine(connectionString, poolOptions, logger) {
   let retryTimer;
   let isClosed = false;
 
-  /** `onGap` runs once listening resumes: whatever was announced in between was missed. */
+  async function withClient(work) {
+    const client = await pool.connect().catch((cause) => Promise.reject(new Refusal('unavailable', { cause })));
+    try {
+      return await work(client);
+    } finally {
+      client.release();
+    }
+  }
+
   async function listen(channel, { onMessage, onGap }) {
     listener = new pg.Client(connection);
     listener.on('error', logLoss);
@@ -33,5 +46,5 @@ export function openPostgresEngine(connectionString, poolOptions, logger) {
     await Promise.all([listener?.end(), pool.end()]);
   }
 
-  return { pool, listen, close };
+  return { withClient, listen, close };
 }

@@ -7,7 +7,13 @@ import { TOPICS } from './topics.js';
 // Loading a pay run's changes a slice at a time lets requests use the database in between.
 const CHANGES_PER_BATCH = 200;
 
-export const sendFrame = (socket, type, data) => socket.send(JSON.stringify({ type, data }));
+const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
+
+/** A reader that has fallen this far behind is dropped, and fetches afresh when it comes back. */
+export function sendFrame(socket, type, data) {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(JSON.stringify({ type, data }));
+}
 
 function tell({ socket, member }, { topic, id, formerly }, record) {
   const { seenBy, event = `${topic}.updated` } = TOPICS[topic];
@@ -21,9 +27,15 @@ export function createBroadcaster({ database, logger }) {
   const listenersByCompany = new Map();
   const queue = [];
   let draining = null;
+  let accessChanges = 0;
 
   const everyListener = () => [...listenersByCompany.values()].flatMap((listeners) => [...listeners]);
   const resync = (listeners) => listeners.forEach(({ socket }) => socket.close(CLOSE_AND_RESYNC));
+
+  function recheckAccess(listeners) {
+    accessChanges += 1;
+    resync(listeners);
+  }
 
   async function deliver(companyId, changes) {
     const listeners = listenersByCompany.get(companyId);
@@ -31,12 +43,8 @@ export function createBroadcaster({ database, logger }) {
     const records = await database.inCompany(companyId, async (db) => {
       const loaded = {};
       for (const [topic, group] of groupBy(changes, (change) => change.topic)) {
-        loaded[topic] = indexById(
-          await TOPICS[topic].load(
-            db,
-            group.map(({ id }) => id),
-          ),
-        );
+        const ids = group.map(({ id }) => id);
+        loaded[topic] = indexById(await TOPICS[topic].load(db, ids));
       }
       return loaded;
     });
@@ -73,12 +81,14 @@ export function createBroadcaster({ database, logger }) {
     onChanges(changes) {
       for (const change of changes) {
         if (change.topic !== 'access') queue.push(change);
-        else resync(everyListener().filter(({ member, sessionId }) => [member.id, sessionId].includes(change.id)));
+        else
+          recheckAccess(everyListener().filter(({ member, sessionId }) => [member.id, sessionId].includes(change.id)));
       }
       if (queue.length > 0) draining ??= drain();
     },
 
-    onGap: () => resync(everyListener()),
+    onGap: () => recheckAccess(everyListener()),
+    accessChanges: () => accessChanges,
     finish: () => draining,
   };
 }
