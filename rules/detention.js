@@ -1,3 +1,4 @@
+import { multiplyMoney } from './money.js';
 import { isDockStop } from './stops.js';
 import { addMinutes, later, minutesBetween } from './zones.js';
 
@@ -20,4 +21,20 @@ export function detentionHours(trip, stop, until = stop.departed_at) {
   if (!start || !until) return 0;
   const minutes = minutesBetween(toWholeMinute(start), toWholeMinute(until));
   return (Math.max(0, Math.ceil(minutes / BILLING_STEP_MINUTES)) * BILLING_STEP_MINUTES) / 60;
+}
+
+/**
+ * Where a visit to a dock stands, or null if there is none: `free` with the `minutes` left, `detained` with the
+ * `minutes` over and what they earn, or `forfeited` by a late arrival. It stops at the departure.
+ */
+export function dockClock(trip, stop, now) {
+  if (!isDockStop(stop) || !stop.arrived_at) return null;
+  const free_until = freeTimeEnd(trip, stop);
+  if (!free_until) return { state: 'forfeited' };
+  const until = stop.departed_at ?? now;
+  const over = minutesBetween(toWholeMinute(free_until), toWholeMinute(until));
+  if (over <= 0) return { state: 'free', free_until, minutes: Math.abs(over) };
+  const hours = detentionHours(trip, stop, until);
+  const amount = trip.detention_rate ? multiplyMoney(trip.detention_rate, hours) : null;
+  return { state: 'detained', free_until, minutes: over, hours, amount };
 }

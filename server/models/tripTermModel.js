@@ -5,9 +5,9 @@ import { searchTerms, searchText } from '#rules/tripSearch';
 const COMMON_COUNT = 200;
 
 // No letter or digit sorts after this, so it closes the range of terms that begin with a word.
-const LAST_CHARACTER = sql`chr(1114111)`;
+const LAST_CHARACTER = '\u{10FFFF}';
 
-export const beginsWith = (word) => sql`term >= ${word} AND term < ${word} || ${LAST_CHARACTER}`;
+export const beginsWith = (word) => sql`term >= ${word} AND term < ${word + LAST_CHARACTER}`;
 
 export const insertTripTerms = (db, trip) =>
   db.many(sql`
@@ -24,10 +24,11 @@ export async function replaceTripTerms(db, before, after) {
 
 /** The word that should find the fewest trips, and `only_term` if all that it finds share one term. */
 export function findRarestWord(db, words) {
-  const matches = sql`FROM trip_terms WHERE company_id = current_company() AND ${beginsWith(sql`word`)}`;
+  const ends = words.map((word) => word + LAST_CHARACTER);
+  const matches = sql`FROM trip_terms WHERE company_id = current_company() AND term >= word AND term < word_end`;
   return db.one(sql`
     SELECT word, count = ${COMMON_COUNT} AS is_common, CASE WHEN first = last THEN first END AS only_term
-    FROM unnest(${words}::text[]) AS word,
+    FROM unnest(${words}::text[], ${ends}::text[]) AS given (word, word_end),
       LATERAL (SELECT count(*), min(term) AS first
         FROM (SELECT term ${matches} ORDER BY term LIMIT ${COMMON_COUNT}) AS sample) AS counted,
       LATERAL (SELECT (SELECT term ${matches} ORDER BY term DESC LIMIT 1) AS last) AS ending
