@@ -2,6 +2,7 @@ import { tripSeenBy } from '#rules/visibility';
 import { insertTripEvent } from '../../models/tripEventModel.js';
 import { findTrip, updateTrip } from '../../models/tripModel.js';
 import { followTrip } from '../chat/tripChannels.js';
+import { announceTripDocuments } from '../documents/tripDocuments.js';
 
 /** Adds a stored change to the trip's history and announces it. Returns the trip as its author sees it. */
 export async function recordTripEvent(db, member, tripId, event, formerDriverId) {
@@ -15,5 +16,6 @@ export async function saveTripChange(db, member, { before, after, event }) {
   if (after === before) return tripSeenBy(member, before);
   await updateTrip(db, before, after);
   await followTrip(db, before, after);
+  await announceTripDocuments(db, before, after);
   return recordTripEvent(db, member, after.id, event, before.driver_id);
 }
