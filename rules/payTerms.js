@@ -3,6 +3,8 @@ import { compareMoney, formatMoney, roundMoney } from './money.js';
 
 export const RATE_TYPES = ['flat', 'per_mile', 'percent'];
 
+export const RATE_TYPE_LABELS = { flat: 'Flat', per_mile: 'Per mile', percent: 'Percent' };
+
 export const PAY_TERM_FIELDS = [
   'rate_type',
   'rate',
@@ -56,8 +58,9 @@ export function resolvePayTerms(trip, changes, driverTerms) {
 }
 
 /** Messages, by field, for what stops a trip's pay from being worked out. An unassigned trip may wait for its rate. */
-export function payFaults(trip) {
+export function payFaults(trip, changes) {
   if (trip.rate === null) return trip.driver_id ? { rate: 'Enter a rate: this driver has no pay terms.' } : null;
+  if (changes.rate_type && changes.rate_type !== trip.rate_type) return { rate: 'Enter the rate for this rate type.' };
   if (trip.rate_type === null) return { rate_type: 'Choose flat, per mile or percent.' };
   if (trip.rate_type === 'percent' && trip.line_haul === null) {
     return { line_haul: 'Enter the line haul that the percentage applies to.' };

@@ -17,6 +17,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { extraTermFields } from './payTermsSchemas.js';
+import { hoursLeftSchema } from './planningSchemas.js';
 
 const miles = wholeNumber(0, LIMITS.miles);
 
@@ -63,6 +64,7 @@ const tripSchema = z.object({
   ...extraTermFields,
   loaded_miles: miles.optional(),
   empty_miles: miles.optional(),
+  hours_left: optional(hoursLeftSchema),
   stops: stopsSchema,
   loads: z
     .array(loadSchema)

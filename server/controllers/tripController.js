@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { omit } from '#rules/objects';
+import { loadGazetteer } from '#rules/places/loadGazetteer';
 import { invalidFields } from '#rules/Refusal';
 import { isDriver } from '#rules/roles';
 import { cancelTrip } from '#rules/tracking';
@@ -28,7 +29,8 @@ async function applyChanges(db, trip, changes) {
   await checkAssignments(db, trip, changes);
   const { driver_id } = { ...trip, ...changes };
   const driver = driver_id && (await findRow(db, 'members', driver_id));
-  return editTrip(trip, changes, { driverTerms: driver?.pay_terms, newId: randomUUID });
+  const gazetteer = changes.stops && (await loadGazetteer());
+  return editTrip(trip, changes, { driverTerms: driver?.pay_terms, newId: randomUUID, gazetteer });
 }
 
 /** A company's only driver need not name themselves. */
