@@ -4,7 +4,7 @@ import { Refusal } from '#rules/Refusal';
 
 const readForm = multer({
   defParamCharset: 'utf8',
-  limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 64 * 1024 },
+  limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: LIMITS.jsonBytes },
 }).single('file');
 
 /** Reads a multipart form's one `file` into memory, and its other fields into the body. */

@@ -1,14 +1,15 @@
 -- `id` is the storage key that records refer to. The bytes are on disk under `stored_as`, which no client chooses.
 CREATE TABLE files (
   company_id uuid NOT NULL DEFAULT current_company() REFERENCES companies,
-  id text NOT NULL,
+  id uuid NOT NULL,
   stored_as uuid NOT NULL,
   mime text NOT NULL CHECK (mime IN ('image/jpeg', 'image/png', 'application/pdf')),
   bytes int NOT NULL CHECK (bytes > 0),
   pages int NOT NULL CHECK (pages > 0),
   uploaded_by uuid NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
-  -- When to delete the file if no record refers to it. Null once one has been seen to.
+  discarded boolean NOT NULL DEFAULT false,
+  -- When to discard the file if no record refers to it, or to erase it if it is discarded.
   review_at timestamptz DEFAULT now() + interval '30 days',
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, uploaded_by) REFERENCES members
@@ -24,7 +25,7 @@ CREATE TABLE documents (
   trip_id uuid,
   doc_type text NOT NULL
     CHECK (doc_type IN ('cdl', 'medical', 'registration', 'insurance', 'inspection', 'ifta', 'bol', 'pod', 'other')),
-  storage_key text NOT NULL,
+  storage_key uuid NOT NULL,
   mime text NOT NULL,
   pages int NOT NULL CHECK (pages > 0),
   expiry date,

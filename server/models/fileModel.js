@@ -7,9 +7,12 @@ const FILES_PER_SWEEP = 100;
 export const holdFile = (db, key) =>
   db.one(sql`SELECT * FROM files WHERE company_id = current_company() AND id = ${key} FOR KEY SHARE`);
 
-export async function isFileSharedWith(db, key, memberId) {
+/** Whether a file is one of the member's own documents, or the receipt of one of their items. */
+export async function isFileOf(db, key, memberId) {
   const holder = await db.one(sql`
     SELECT FROM documents WHERE company_id = current_company() AND storage_key = ${key} AND ${ownedBy(memberId)}
+    UNION ALL
+    SELECT FROM items WHERE company_id = current_company() AND receipt_key = ${key} AND driver_id = ${memberId}
     LIMIT 1`);
   return holder !== null;
 }
@@ -17,16 +20,27 @@ export async function isFileSharedWith(db, key, memberId) {
 export const releaseFile = (db, key) =>
   db.many(sql`UPDATE files SET review_at = now() WHERE company_id = current_company() AND id = ${key}`);
 
-/** Looks for references only once it has the locks, so that it sees a record that was being attached meanwhile. */
-export async function deleteUnusedFiles(db) {
+/**
+ * A discarded file gives up its key at once, and keeps its bytes for an hour in case a backup is copying them.
+ * References are looked for only under the locks, so a record that was being attached meanwhile is seen.
+ */
+export async function discardUnusedFiles(db) {
   const due = await db.many(sql`
-    SELECT id FROM files WHERE company_id = current_company() AND review_at <= now()
+    SELECT id FROM files WHERE company_id = current_company() AND review_at <= now() AND NOT discarded
     ORDER BY review_at DESC LIMIT ${FILES_PER_SWEEP} FOR UPDATE SKIP LOCKED`);
-  if (due.length === 0) return [];
-  const isDue = sql`company_id = current_company() AND id = ANY (${due.map((file) => file.id)})`;
-  await db.many(sql`UPDATE files SET review_at = NULL WHERE ${isDue}`);
-  return db.many(sql`
-    DELETE FROM files WHERE ${isDue}
-      AND NOT EXISTS (SELECT FROM documents WHERE company_id = files.company_id AND storage_key = files.id)
-    RETURNING stored_as`);
+  if (due.length === 0) return;
+  const keys = due.map((file) => file.id);
+  await db.many(sql`UPDATE files SET review_at = NULL WHERE company_id = current_company() AND id = ANY (${keys})`);
+  await db.many(sql`
+    UPDATE files SET id = gen_random_uuid(), discarded = true, review_at = now() + interval '1 hour'
+    WHERE company_id = current_company() AND id = ANY (${keys}) AND id NOT IN (
+      SELECT storage_key FROM documents WHERE company_id = current_company() AND storage_key = ANY (${keys})
+      UNION ALL
+      SELECT receipt_key::uuid FROM items WHERE company_id = current_company() AND receipt_key = ANY (${keys})
+      UNION ALL
+      SELECT attachment_key FROM messages WHERE company_id = current_company() AND attachment_key = ANY (${keys}))`);
 }
+
+export const deleteDiscardedFiles = (db) =>
+  db.many(sql`
+    DELETE FROM files WHERE company_id = current_company() AND review_at <= now() AND discarded RETURNING stored_as`);

@@ -1,12 +1,17 @@
 import { invalidFields } from '#rules/Refusal';
 import { isOffice } from '#rules/roles';
-import { holdFile, isFileSharedWith } from '../../models/fileModel.js';
+import { holdFile, isFileOf } from '../../models/fileModel.js';
+import { isAttachedInChat } from '../../models/messageModel.js';
 
 /** The file, if the member uploaded it or may see a document, message or item that holds it. Otherwise null. */
 export async function findVisibleFile(db, member, key) {
   const file = await holdFile(db, key);
   if (!file) return null;
-  const isVisible = isOffice(member) || file.uploaded_by === member.id || (await isFileSharedWith(db, key, member.id));
+  const isVisible =
+    isOffice(member) ||
+    file.uploaded_by === member.id ||
+    (await isFileOf(db, key, member.id)) ||
+    (await isAttachedInChat(db, member, key));
   return isVisible ? file : null;
 }
 

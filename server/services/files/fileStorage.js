@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { JOINED_DOCUMENT_BYTES } from '#rules/files';
 import { LIMITS } from '#rules/limits';
-import { deleteUnusedFiles } from '../../models/fileModel.js';
+import { deleteDiscardedFiles, discardUnusedFiles } from '../../models/fileModel.js';
 import { findRow, insertRow } from '../../models/rowModel.js';
 import { ensure } from '../../utils/guards.js';
 import { runInWorker } from '../workers/runInWorker.js';
@@ -52,8 +52,11 @@ export async function joinFiles(context, files) {
   return storeOnce(context, joinedKey(context, files), () => runFileTask('joinPages', parts));
 }
 
-/** Erases the files of deleted documents, and old uploads that were never attached to anything. */
+/** Clears away one company's deleted documents, and its old uploads that were never attached to anything. */
 export async function sweepFiles({ transaction, services }) {
-  const unused = await transaction(deleteUnusedFiles);
-  await Promise.all(unused.map((file) => eraseFromDisk(services.settings.dataDir, file.stored_as)));
+  const erasable = await transaction(async (db) => {
+    await discardUnusedFiles(db);
+    return deleteDiscardedFiles(db);
+  });
+  await Promise.all(erasable.map((file) => eraseFromDisk(services.settings.dataDir, file.stored_as)));
 }

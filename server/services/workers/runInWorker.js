@@ -12,7 +12,14 @@ let pool;
 async function openPool() {
   const { Piscina } = await import('piscina');
   const filename = new URL('./workerEntry.js', import.meta.url).href;
-  return new Piscina({ filename, minThreads: 0, maxThreads: THREADS, idleTimeout: 60_000, atomics: 'disabled' });
+  return new Piscina({
+    filename,
+    minThreads: 0,
+    maxThreads: THREADS,
+    idleTimeout: 60_000,
+    atomics: 'disabled',
+    resourceLimits: { maxOldGenerationSizeMb: 1024 },
+  });
 }
 
 /**
@@ -26,7 +33,7 @@ export const runInWorker = (moduleUrl, name, input) =>
     const { result, refusal } = await workers
       .run({ href: String(moduleUrl), name, input }, { signal })
       .catch((error) => {
-        throw signal.aborted ? new Refusal('file_too_complex') : error;
+        throw signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('file_too_complex') : error;
       });
     if (refusal) throw new Refusal(refusal.code, refusal);
     return result;
