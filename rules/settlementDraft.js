@@ -88,7 +88,7 @@ export function chooseLines(settlement, waiting, { trip_ids, item_ids, items = [
       ...madeHere,
     }),
   };
-  if (lines.trips.length + lines.items.length > LIMITS.linesPerSettlement) {
+  if (lines.trips.length + lines.items.filter((item) => !isCarried(item)).length > LIMITS.linesPerSettlement) {
     throw new Refusal('too_many_lines', { name: settlement.driver_name });
   }
   return { ...settlement, ...lines, ...settlementTotals(lines) };

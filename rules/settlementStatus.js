@@ -58,3 +58,10 @@ export function settlementSeenBy(member, settlement) {
   const history = settlement.history.slice(settlement.history.findIndex(({ action }) => action === 'issue'));
   return { ...settlement, history, flags: [] };
 }
+
+/** Adds to a settlement's history, with its revision and net as they now stand. */
+export function withEvent(settlement, member, at, action, details) {
+  const { revision, net, history } = settlement;
+  const event = { action, at, member_id: member.id, member_name: member.full_name, revision, net, ...details };
+  return { ...settlement, history: [...history, event] };
+}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ENTERABLE_KINDS, isEscrowRefund } from '../items.js';
 import { FREQUENCY_LABELS } from '../recurring.js';
+import { storageKey } from './documentSchemas.js';
 import {
   amount,
   baseRate,
@@ -13,7 +14,6 @@ import {
   pageFields,
   queryFlag,
   signedAmount,
-  text,
   uuid,
 } from './fields.js';
 
@@ -30,7 +30,7 @@ const itemSchema = z.object({
   trip_id: optional(uuid()),
   quantity: optional(baseRate.transform((quantity) => quantity.replace(/\.?0+$/, ''))),
   rate: optional(baseRate),
-  receipt_key: optionalText(),
+  receipt_key: optional(storageKey),
 });
 
 export const newItemSchema = itemSchema.extend({ ...createFields, driver_id: driverId });
@@ -45,7 +45,7 @@ export const newClaimSchema = z.object({
   amount: positiveAmount,
   date: day,
   memo: optionalText(500),
-  receipt_key: text('Add the receipt.'),
+  receipt_key: uuid('Add the receipt.'),
 });
 
 export const claimAnswerSchema = z.object({ ...editFields, note: optionalText(500) });

@@ -77,3 +77,5 @@ export const settlementListQuery = driverQuery.extend({
   to: day.optional(),
   working_set: queryFlag,
 });
+
+export const movementsQuery = z.object({ ...pageFields, balance: oneOf(['escrow', 'carried']) });

@@ -1,8 +1,10 @@
+import { dayOf } from '#rules/days';
 import { invitableRoles, isAdmin } from '#rules/roles';
 import { memberSeenBy } from '#rules/visibility';
 import { lockCompany } from '../models/companyModel.js';
 import { withdrawInvitesBy } from '../models/inviteModel.js';
 import { hasOtherMemberInRole } from '../models/memberModel.js';
+import { endRecurringOf, withdrawInstalmentsPastEnd } from '../models/recurringModel.js';
 import { findRow, listRows, updateRow } from '../models/rowModel.js';
 import { changedFields, ensure, ensureVersion, found } from '../utils/guards.js';
 import { mapPage } from '../utils/paging.js';
@@ -44,10 +46,13 @@ export async function editMember({ db, member, params, body: { version, ...chang
   return saveMember(db, target.id, changes);
 }
 
-export async function removeMember({ db, params }) {
+export async function removeMember({ db, params, now }) {
   const target = await lockMember(db, params.id);
   if (!target.active) return target;
   await changeAccess(db, target, []);
+  await endRecurringOf(db, target.id, dayOf(now));
+  await withdrawInstalmentsPastEnd(db, target.id);
+  db.publish('ledger', target.id);
   return saveMember(db, target.id, { active: false });
 }
 

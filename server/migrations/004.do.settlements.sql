@@ -82,7 +82,7 @@ CREATE TABLE items (
   memo text,
   quantity numeric,
   rate numeric,
-  receipt_key text,
+  receipt_key uuid,
   source text NOT NULL DEFAULT 'entered'
     CHECK (source IN ('entered', 'claim', 'import', 'recurring', 'carried', 'trip_extra', 'typed')),
   status text NOT NULL DEFAULT 'accepted' CHECK (status IN ('claimed', 'accepted', 'rejected')),
@@ -100,6 +100,7 @@ CREATE INDEX items_by_driver ON items (company_id, driver_id, date, id);
 CREATE INDEX items_waiting ON items (company_id, driver_id, date, id) WHERE settlement_id IS NULL;
 CREATE INDEX items_by_settlement ON items (company_id, settlement_id) WHERE settlement_id IS NOT NULL;
 CREATE INDEX items_by_trip ON items (company_id, trip_id) WHERE trip_id IS NOT NULL;
+CREATE INDEX items_refunding_escrow ON items (company_id, driver_id) WHERE kind = 'escrow' AND amount > 0;
 CREATE INDEX items_by_import ON items (company_id, import_id) WHERE import_id IS NOT NULL;
 CREATE INDEX items_by_receipt ON items (company_id, receipt_key) WHERE receipt_key IS NOT NULL;
 CALL keep_within_company('items');

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { dayOf } from '#rules/days';
+import { LIMITS } from '#rules/limits';
+import { dueInstalments } from '#rules/recurring';
+import { invalidFields } from '#rules/Refusal';
+import { recurringFaults } from '#rules/schemas/itemSchemas';
+import { deleteRecurring, listRecurring, withdrawInstalmentsPastEnd } from '../models/recurringModel.js';
+import { findRow, insertRow, updateRow } from '../models/rowModel.js';
+import { payeeOf } from '../services/settlements/itemChecks.js';
+import { takingTurns } from '../services/settlements/takingTurns.js';
+import { changedFields, ensureVersion, found } from '../utils/guards.js';
+import { listWithinScope } from '../utils/listWithinScope.js';
+
+export const showRecurring = ({ db, member, query }) =>
+  listWithinScope(member, query, (scoped) => listRecurring(db, scoped));
+
+function checkRule(rule, now) {
+  const faults = recurringFaults(rule);
+  if (faults) throw invalidFields(faults);
+  if (dueInstalments(rule, dayOf(now)).instalments.length > LIMITS.linesPerSettlement / 2) {
+    throw invalidFields({ starts_on: 'Check the year: too many instalments would be due at once.' });
+  }
+}
+
+export const createRecurring = takingTurns(async ({ db, body, now }) => {
+  const driver = await payeeOf(db, body.driver_id);
+  if (!driver.active) throw invalidFields({ driver_id: 'This driver has been removed. Add a single item instead.' });
+  const rule = { id: randomUUID(), ...body, yielded_count: 0, yielded_total: '0.00' };
+  checkRule(rule, now);
+  db.publish('ledger', driver.id);
+  return (await insertRow(db, 'recurring_items', rule)) ?? findRow(db, 'recurring_items', rule.id);
+});
+
+/** Instalments that the rule has yielded keep their amounts. */
+export const changeRecurring = takingTurns(async ({ db, params, now, body: { version, ...changes } }) => {
+  const before = found(await findRow(db, 'recurring_items', params.id));
+  if (changedFields(before, changes).length === 0) return before;
+  ensureVersion(before, version);
+  checkRule({ ...before, ...changes }, now);
+  const rule = await updateRow(db, 'recurring_items', before.id, changes);
+  await withdrawInstalmentsPastEnd(db, before.driver_id);
+  db.publish('ledger', before.driver_id);
+  return rule;
+});
+
+export const removeRecurring = takingTurns(async ({ db, params }) => {
+  const rule = found(await findRow(db, 'recurring_items', params.id));
+  await deleteRecurring(db, rule.id);
+  db.publish('ledger', rule.driver_id);
+});

@@ -1,0 +1,101 @@
+import {
+  claimAnswerSchema,
+  itemEditSchema,
+  itemListQuery,
+  newClaimSchema,
+  newItemSchema,
+  newRecurringSchema,
+  recurringEditSchema,
+  recurringListQuery,
+} from '#rules/schemas/itemSchemas';
+import {
+  answerClaim,
+  changeItem,
+  createClaim,
+  createItem,
+  removeItem,
+  showItem,
+  showItems,
+} from '../controllers/itemController.js';
+import {
+  changeRecurring,
+  createRecurring,
+  removeRecurring,
+  showRecurring,
+} from '../controllers/recurringController.js';
+
+export const itemRoutes = [
+  { route: 'GET /items', summary: 'List items, latest first', access: 'member', query: itemListQuery, run: showItems },
+  { route: 'GET /items/:id', summary: 'Get an item', access: 'member', run: showItem },
+  {
+    route: 'POST /items',
+    summary: 'Add an item that waits for a settlement',
+    access: 'office',
+    body: newItemSchema,
+    status: 201,
+    run: createItem,
+  },
+  {
+    route: 'PATCH /items/:id',
+    summary: 'Edit a waiting item',
+    access: 'office',
+    body: itemEditSchema,
+    run: changeItem,
+  },
+  {
+    route: 'DELETE /items/:id',
+    summary: 'Delete a waiting item, or take back a claim',
+    access: 'member',
+    run: removeItem,
+  },
+  {
+    route: 'POST /claims',
+    summary: 'Claim a reimbursement on your own trip',
+    access: 'member',
+    body: newClaimSchema,
+    status: 201,
+    run: createClaim,
+  },
+  {
+    route: 'POST /items/:id/accept',
+    summary: 'Accept a claim',
+    access: 'office',
+    body: claimAnswerSchema,
+    run: answerClaim('accepted'),
+  },
+  {
+    route: 'POST /items/:id/reject',
+    summary: 'Reject a claim',
+    access: 'office',
+    body: claimAnswerSchema,
+    run: answerClaim('rejected'),
+  },
+  {
+    route: 'GET /recurring-items',
+    summary: 'List recurring items',
+    access: 'member',
+    query: recurringListQuery,
+    run: showRecurring,
+  },
+  {
+    route: 'POST /recurring-items',
+    summary: 'Add a weekly or monthly item',
+    access: 'admin',
+    body: newRecurringSchema,
+    status: 201,
+    run: createRecurring,
+  },
+  {
+    route: 'PATCH /recurring-items/:id',
+    summary: 'Edit or end a recurring item',
+    access: 'admin',
+    body: recurringEditSchema,
+    run: changeRecurring,
+  },
+  {
+    route: 'DELETE /recurring-items/:id',
+    summary: 'Delete a recurring item, keeping what it has yielded',
+    access: 'admin',
+    run: removeRecurring,
+  },
+];
