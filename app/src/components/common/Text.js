@@ -1,0 +1,19 @@
+import { Text as NativeText } from 'react-native';
+import { tw } from '../../styles/theme';
+
+const VARIANTS = {
+  caption: 'font-body text-xs text-muted',
+  small: 'font-body text-sm text-ink',
+  body: 'font-body text-base text-ink',
+  label: 'font-title text-sm text-ink',
+  strong: 'font-title text-base text-ink',
+  heading: 'font-title text-lg text-ink',
+  title: 'font-title text-xl text-ink',
+  figure: 'font-title text-2xl text-ink',
+  hero: 'font-title text-3xl text-ink',
+};
+
+/** `color` is a name from the palette. */
+export default function Text({ variant = 'body', color, style, ...props }) {
+  return <NativeText style={[tw.style(VARIANTS[variant], color && `text-${color}`), style]} {...props} />;
+}

@@ -1,0 +1,12 @@
+import { INNER_SCREENS, TAB_SCREENS } from './screenTable';
+
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+export const linking = {
+  prefixes: ['trucking://'],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TAB_SCREENS) }, ...pathsOf(INNER_SCREENS), NotSent: 'not-sent' },
+  },
+};

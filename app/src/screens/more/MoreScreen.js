@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { isAdmin, isDriver, isOffice, ROLE_LABELS } from '#rules/roles';
+import Avatar from '../../components/common/Avatar';
+import Card from '../../components/common/Card';
+import Row from '../../components/common/Row';
+import Screen from '../../components/common/Screen';
+import Scroller from '../../components/common/Scroller';
+import Text from '../../components/common/Text';
+import { useCompany, useMember } from '../../store/sessionHooks';
+import { tw } from '../../styles/theme';
+import { useSignOut } from '../../utils/useSignOut';
+
+const MENU = [
+  { screen: 'Profile', title: 'Profile', icon: 'account' },
+  { screen: 'DriverPay', title: 'My pay', icon: 'wallet', isFor: isDriver, isOwn: true },
+  { screen: 'Expirations', title: 'Expirations', icon: 'calendar-alert' },
+  { screen: 'NotificationSettings', title: 'Notification settings', icon: 'bell' },
+  { screen: 'Equipment', title: 'Equipment', icon: 'truck' },
+  { screen: 'Members', title: 'Members', icon: 'account-group', isFor: isOffice },
+  { screen: 'Company', title: 'Company', icon: 'domain', isFor: isAdmin },
+];
+
+export default function MoreScreen({ navigation }) {
+  const member = useMember();
+  const company = useCompany();
+  const signOut = useSignOut();
+  return (
+    <Screen title="More">
+      <Scroller>
+        <Card style={tw`flex-row items-center gap-4`}>
+          <Avatar name={member.full_name} size={72} isRinged />
+          <View style={tw`flex-1`}>
+            <Text variant="title" numberOfLines={2}>
+              {member.full_name}
+            </Text>
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {company.name}
+            </Text>
+            <Text variant="caption">{member.roles.map((role) => ROLE_LABELS[role]).join(' · ')}</Text>
+          </View>
+        </Card>
+        <Card isFlush>
+          {MENU.filter(({ isFor }) => isFor?.(member) ?? true).map(({ screen, title, icon, isOwn }) => (
+            <Row
+              key={screen}
+              icon={icon}
+              title={title}
+              onPress={() => navigation.navigate(screen, isOwn && { id: member.id })}
+            />
+          ))}
+          <Row icon="logout" tone="red" title={<Text color="red">Sign out</Text>} onPress={signOut} isLast />
+        </Card>
+      </Scroller>
+    </Screen>
+  );
+}
