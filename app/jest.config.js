@@ -1,8 +1,12 @@
+const { readdirSync } = require('node:fs');
+
+const mocks = readdirSync(`${__dirname}/tests/support/mocks`);
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.js'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.js'],
+  setupFilesAfterEnv: mocks.map((file) => `<rootDir>/tests/support/mocks/${file}`),
   transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|@react-navigation|@sentry|p-limit|yocto-queue))'],
   moduleNameMapper: {
     '^#rules/(.*)$': '<rootDir>/../rules/$1',

@@ -1,8 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const RULES = path.join(path.dirname(require.resolve('../package.json')), 'rules');
-const config = getDefaultConfig(path.dirname(require.resolve('./package.json')));
+const RULES = path.join(__dirname, '../rules');
+const config = getDefaultConfig(__dirname);
 
 // The server reaches the shared rules by the same name, through `imports` in the root package.json.
 config.watchFolders.push(RULES);

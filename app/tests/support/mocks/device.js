@@ -1,4 +1,4 @@
-// In-memory stand-ins for the native modules that the whole app needs. A test mocks those of its own feature.
+// In-memory stand-ins for the native modules that the whole app needs.
 import 'react-native-gesture-handler/jestSetup';
 
 global.WebSocket = require('ws');
