@@ -3,10 +3,11 @@ import path from 'node:path';
 import * as z from 'zod';
 
 const count = z.coerce.number().int().min(0);
-const list = z
-  .string()
-  .default('')
-  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const proxy = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected loopback, uniquelocal, an IP address or a range like 10.0.0.0/8',
+);
 const fingerprint = z
   .string()
   .toUpperCase()
@@ -25,11 +26,11 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().optional(),
   SIGNIN_STAND_IN: z.stringbool().default(false),
   RATE_LIMIT_PER_MINUTE: count.min(1).default(1200),
-  TRUSTED_PROXIES: z.string().default('loopback'),
-  ALLOWED_ORIGINS: list,
+  TRUSTED_PROXIES: list.pipe(z.array(proxy)).default(['loopback']),
+  ALLOWED_ORIGINS: list.default([]),
   APPLE_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().optional(),
-  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)),
+  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).default([]),
   SENTRY_DSN: z.url().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });

@@ -21,20 +21,32 @@ async function restrictedRole(db) {
   return RESTRICTED_ROLE;
 }
 
-/** Brings the schema up to date, one process at a time. Returns the role that requests must take, if any. */
-export async function migrate(db) {
-  await db.one(sql`SELECT pg_advisory_xact_lock(hashtext('migrations'))`);
-  const postgrator = new Postgrator({
+const migrator = (db) =>
+  new Postgrator({
     driver: 'pg',
     migrationPattern: MIGRATIONS,
     newline: 'LF',
     schemaTable: 'schema_version',
     execQuery: (text) => db.script(text),
   });
-  const [stored, known] = [await postgrator.getDatabaseVersion(), await postgrator.getMaxVersion()];
-  if (stored > known) {
-    throw new Error(`The database is from a newer release (format ${stored}; this one reads up to ${known}). Upgrade.`);
+
+/** The number of the last migration that a database has had, or 0. */
+export const storedFormat = (db) => migrator(db).getDatabaseVersion();
+
+export async function refuseNewerFormat(what, format) {
+  const known = await migrator().getMaxVersion();
+  if (format > known) {
+    throw new Error(`The ${what} is from a newer release (format ${format}; this one reads up to ${known}). Upgrade.`);
   }
-  await postgrator.migrate();
+}
+
+/** Makes processes that change the schema take turns, until the end of the transaction. */
+export const lockSchema = (db) => db.one(sql`SELECT pg_advisory_xact_lock(hashtext('migrations'))`);
+
+/** Brings the schema up to a format, the latest by default. Returns the role that requests must take, if any. */
+export async function migrate(db, format = 'max') {
+  await lockSchema(db);
+  await refuseNewerFormat('database', await storedFormat(db));
+  await migrator(db).migrate(String(format));
   return restrictedRole(db);
 }
