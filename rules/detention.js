@@ -31,7 +31,7 @@ export function dockClock(trip, stop, now) {
   if (!isDockStop(stop) || !stop.arrived_at) return null;
   const free_until = freeTimeEnd(trip, stop);
   if (!free_until) return { state: 'forfeited' };
-  const until = stop.departed_at ?? now;
+  const until = stop.departed_at ?? later(now, stop.arrived_at);
   const over = minutesBetween(toWholeMinute(free_until), toWholeMinute(until));
   if (over <= 0) return { state: 'free', free_until, minutes: Math.abs(over) };
   const hours = detentionHours(trip, stop, until);

@@ -1,5 +1,5 @@
 import { dockClock } from './detention.js';
-import { STOP_LABELS } from './stops.js';
+import { formatAppointment, STOP_LABELS } from './stops.js';
 import { formatInZone } from './zones.js';
 
 /** In and out times as a message for a broker or a dock. It leaves out the pay, which is not their business. */
@@ -11,7 +11,7 @@ export function dockReport(trip, stop, now) {
   return [
     `Trip ${trip.reference}${brokerRefs.length > 0 ? ` (broker ref ${brokerRefs.join(', ')})` : ''}`,
     `${STOP_LABELS[stop.type]}: ${stop.address}`,
-    `Appointment: ${time(stop.appt_from)}${stop.appt_to > stop.appt_from ? ` to ${time(stop.appt_to)}` : ''}`,
+    `Appointment: ${formatAppointment(stop)}`,
     `In: ${recorded(stop.arrived_at, stop.arrival_corrected)}`,
     stop.departed_at ? `Out: ${recorded(stop.departed_at, stop.departure_corrected)}` : `Still here at ${time(now)}`,
     ...(clock?.state === 'detained' ? [`Detention: ${clock.hours} h from ${time(clock.free_until)}`] : []),

@@ -1,4 +1,4 @@
-import { dayInZone } from './zones.js';
+import { dayInZone, formatInZone } from './zones.js';
 
 export const STOP_TYPES = ['pickup', 'delivery', 'fuel', 'other'];
 export const STOP_LABELS = { pickup: 'Pickup', delivery: 'Delivery', fuel: 'Fuel', other: 'Other' };
@@ -11,4 +11,13 @@ export const lastDelivery = (trip) => trip.stops.findLast((stop) => stop.type ==
 export function pickupDay(trip) {
   const { appt_from, time_zone } = firstPickup(trip);
   return dayInZone(appt_from, time_zone);
+}
+
+/** "Mon Mar 1, 08:00 CST", or "Mon Mar 1, 08:00 – 10:00 CST" for a window. */
+export function formatAppointment({ appt_from, appt_to, time_zone }) {
+  if (appt_to === appt_from) return formatInZone(appt_from, time_zone);
+  const isOneDay = dayInZone(appt_from, time_zone) === dayInZone(appt_to, time_zone);
+  const closes = formatInZone(appt_to, time_zone, isOneDay ? 'HH:mm z' : undefined);
+  const isOneOffset = formatInZone(appt_from, time_zone, 'z') === formatInZone(appt_to, time_zone, 'z');
+  return `${formatInZone(appt_from, time_zone, isOneOffset ? 'ddd MMM D, HH:mm' : undefined)} – ${closes}`;
 }

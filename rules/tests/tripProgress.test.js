@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { dockClock } from '../detention.js';
 import { dockReport } from '../dockReport.js';
 import { Refusal } from '../Refusal.js';
+import { formatAppointment } from '../stops.js';
 import { applyTap, correctTimes, undoTap } from '../tracking.js';
 import { BLANK_TRIP, editTrip } from '../tripEditing.js';
 import { activeTripOf, deliversTrip, inBoardOrder, nextTap, stopsLeftOpen, tripOutlook } from '../tripProgress.js';
@@ -82,6 +83,13 @@ test("shared dock times are in the stop's zone, mark a correction, and leave out
     'Out: Mon Mar 1, 12:15 CST (corrected)',
     'Detention: 2.25 h from Mon Mar 1, 10:00 CST',
   ]);
+});
+
+test('a window names its zone, twice if the clocks change inside it', () => {
+  const window = (appt_from, appt_to) => formatAppointment({ appt_from, appt_to, time_zone: 'America/Chicago' });
+  assert.equal(window(at('08:00'), at('10:00')), 'Mon Mar 1, 08:00 – 10:00 CST');
+  assert.equal(window(at('22:00'), at('02:00', '02')), 'Mon Mar 1, 22:00 – Tue Mar 2, 02:00 CST');
+  assert.equal(window(at('01:00', '14'), at('03:00', '14')), 'Sun Mar 14, 01:00 CST – 04:00 CDT');
 });
 
 test('the board puts late and detained trips first, and finished ones last', () => {
