@@ -17,8 +17,4 @@ export const importErrors = {
     413,
     ({ megabytes }) => `This workbook unpacks to over the limit of ${megabytes} MB. Save it as CSV.`,
   ],
-  export_too_long: [
-    413,
-    ({ limit }) => `This period is over the limit of ${formatCount(limit)} settlements. Choose a shorter one.`,
-  ],
 };

@@ -9,7 +9,7 @@ const MEMO_CHARACTERS = 200;
 
 const wordsOf = ({ text }) => `${text.product} ${text.description}`;
 const hasHolder = ({ card, unit, text }) => card !== '' || unit !== '' || /\p{L}/u.test(text.driver);
-const signOf = (value) => (value ? value.cmp(0) : 0);
+const signOf = (value) => (value ? value.cmp(ZERO) : 0);
 const joined = (parts, separator) => parts.filter((part) => part && part !== '-').join(separator);
 
 /** The sign of a charge: that of most rows, and of the larger sum in a tie. A refund is evidence for the other sign. */
@@ -24,9 +24,9 @@ function chargeSign(rows) {
 
 /** What a row bills, positive for a charge. Fees count as written where charges are positive, and always cost otherwise. */
 function billedBy({ money: { amount, fees, credit } }, sign) {
-  const base = (amount ?? ZERO).times(sign).minus(credit?.abs() ?? 0);
+  const base = (amount ?? ZERO).times(sign).minus(credit?.abs() ?? ZERO);
   if (!fees) return base;
-  return base.plus(sign > 0 || base.lt(0) ? fees.times(sign) : fees.abs());
+  return base.plus(sign > 0 || base.lt(ZERO) ? fees.times(sign) : fees.abs());
 }
 
 /** One bill can hold fuel and a cash advance. The parts add up to it exactly; a rebate comes on top. */
@@ -44,7 +44,7 @@ function partsOf(row, billed, usualKind) {
     },
     { kind: 'advance', billed: cash, title: 'Cash advance' },
     { kind, billed: asBilled(rebate).round(2).neg(), title: 'Rebate' },
-  ].filter((part) => !part.billed.eq(0));
+  ].filter((part) => !part.billed.eq(ZERO));
 }
 
 function gallonsOf({ text }, kind) {
@@ -83,8 +83,8 @@ export function chargesOf(rows, usualKind) {
     const setAside = (state, reason) => ({ line, date, state, reason, memo: memoOf(row, wordsOf(row).trim()) });
     if (row.state) return setAside(row.state, row.reason);
     const billed = billedBy(row, sign).round(2);
-    if (billed.eq(0)) return setAside('skipped', 'Nothing was billed.');
-    if (billed.lt(0) && isPayment(row)) return setAside('skipped', 'A payment or top-up.');
+    if (billed.eq(ZERO)) return setAside('skipped', 'Nothing was billed.');
+    if (billed.lt(ZERO) && isPayment(row)) return setAside('skipped', 'A payment or top-up.');
     const parts = partsOf(row, billed, usualKind);
     if (!parts) return setAside('invalid', 'The cash advance is more than the amount billed.');
 

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { COLUMN_LABELS } from '#rules/imports/importTerms';
 import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
@@ -9,7 +10,8 @@ import { MONEY_ROLES } from './recogniseLayout.js';
 
 const DOLLARS = /^(|-|\$|(USD|US|U\.S\.|dollars?)(\b|\W).*)$/i;
 const LABEL_ROLES = ['date', 'card', 'driver', 'unit', 'reference'];
-const ROLES = Object.keys(COLUMN_LABELS);
+const NO_TEXT = Object.fromEntries(Object.keys(COLUMN_LABELS).map((role) => [role, '']));
+const LARGEST_AMOUNT = Big(LIMITS.amount);
 
 const skipped = (reason) => ({ state: 'skipped', reason });
 const invalid = (reason) => ({ state: 'invalid', reason });
@@ -34,7 +36,7 @@ function whyInvalid({ text, date, money }, headers) {
   if (!date) return text.date ? `"${text.date}" under ${headers.date} is not a date.` : `${headers.date} is blank.`;
   for (const [role, value] of Object.entries(money)) {
     if (value === undefined) return `"${text[role]}" under ${headers[role]} is not an amount.`;
-    if (value?.abs().gt(LIMITS.amount)) return `${headers[role]} is over the limit of ${formatMoney(LIMITS.amount)}.`;
+    if (value?.abs().gt(LARGEST_AMOUNT)) return `${headers[role]} is over the limit of ${formatMoney(LIMITS.amount)}.`;
   }
   return money.amount || money.credit || money.fees?.abs().gt(0) ? null : `${headers.amount} is blank.`;
 }
@@ -53,9 +55,9 @@ export function rowReader({ columns, rows }, { at, reading }) {
   const usualLength = rows.map(({ cells }) => cells.length).sort((left, right) => left - right)[(rows.length - 1) >> 1];
 
   return ({ line, cells }) => {
-    const text = {};
+    const text = { ...NO_TEXT };
     const money = {};
-    for (const role of ROLES) text[role] = role in at ? textOf(cells[at[role]]) : '';
+    for (const role in at) text[role] = textOf(cells[at[role]]);
     for (const role of moneyRoles) money[role] = readAmount(cells[at[role]], reading.decimal_mark);
     const row = { line, text, money, date: readDay(cells[at.date]) };
 

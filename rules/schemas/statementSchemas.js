@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { daysBetween } from '../days.js';
+import { SETTLEMENT_STATUSES } from '../settlementStatus.js';
+import { day, oneOf, uuid } from './fields.js';
+import { PERIOD_ORDER_MESSAGE } from './settlementSchemas.js';
+
+const LONGEST_EXPORT_DAYS = 366;
+
+export const EXPORT_ROWS = { settlement: 'One row a settlement', line: 'One row a line' };
+
+export const periodExportSchema = z
+  .object({
+    from: day,
+    to: day,
+    by: oneOf(Object.keys(EXPORT_ROWS)).default('settlement'),
+    driver_id: uuid().optional(),
+    status: oneOf(SETTLEMENT_STATUSES).optional(),
+  })
+  .refine(({ from, to }) => to >= from, { path: ['to'], error: PERIOD_ORDER_MESSAGE })
+  .refine(({ from, to }) => daysBetween(from, to) < LONGEST_EXPORT_DAYS, {
+    path: ['to'],
+    error: `An export covers at most ${LONGEST_EXPORT_DAYS} days.`,
+  });
