@@ -15,3 +15,5 @@ export function invitableRoles(member) {
   if (isAdmin(member)) return ROLES;
   return isOffice(member) ? ['driver'] : [];
 }
+
+export const describeRoles = (member) => member.roles.map((role) => ROLE_LABELS[role]).join(' · ');

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { isAdmin, isDriver, isOffice, ROLE_LABELS } from '#rules/roles';
+import { describeRoles, isAdmin, isDriver, isOffice } from '#rules/roles';
 import Avatar from '../../components/common/Avatar';
 import Card from '../../components/common/Card';
 import Row from '../../components/common/Row';
@@ -36,7 +36,7 @@ export default function MoreScreen({ navigation }) {
             <Text variant="small" color="muted" numberOfLines={2}>
               {company.name}
             </Text>
-            <Text variant="caption">{member.roles.map((role) => ROLE_LABELS[role]).join(' · ')}</Text>
+            <Text variant="caption">{describeRoles(member)}</Text>
           </View>
         </Card>
         <Card isFlush>

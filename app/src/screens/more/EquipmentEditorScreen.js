@@ -1,0 +1,102 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Refusal } from '#rules/Refusal';
+import { trailerSchema, truckSchema } from '#rules/schemas/equipmentSchemas';
+import { hasWrongCheckDigit } from '#rules/vin';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import Notice from '../../components/common/Notice';
+import PendingScreen from '../../components/common/PendingScreen';
+import DateBox from '../../components/forms/DateBox';
+import Field from '../../components/forms/Field';
+import FormScreen from '../../components/forms/FormScreen';
+import { client } from '../../store/client';
+import { useCachedRecord } from '../../store/recordHooks';
+import { useHasSynced } from '../../store/sessionHooks';
+import { tw } from '../../styles/theme';
+import { askToConfirm } from '../../utils/askToConfirm';
+import { useAction } from '../../utils/useAction';
+import { useNewId } from '../../utils/useNewId';
+import { useRecordForm } from '../../utils/useRecordForm';
+
+const BLANK = {
+  unit: '',
+  vin: null,
+  plate: null,
+  plate_state: null,
+  registration_expiry: null,
+  inspection_expiry: null,
+};
+const CAPITALS = { autoCapitalize: 'characters', autoCorrect: false };
+
+function VinWarning({ control }) {
+  const vin = useWatch({ control, name: 'vin' }) ?? '';
+  return (
+    hasWrongCheckDigit(vin.trim().toUpperCase()) && (
+      <Notice
+        tone="amber"
+        text="This VIN's check digit does not match. Compare it with the plate on the door; you can still save."
+      />
+    )
+  );
+}
+
+function EquipmentForm({ kind, unit, navigation }) {
+  const name = `${kind}s`;
+  const id = useNewId();
+  const send = (changes) =>
+    client.workspace.save(name, (api) =>
+      unit ? api.patch(`/${name}/${unit.id}`, changes) : api.post(`/${name}`, { id, ...changes }),
+    );
+  const form = useRecordForm({
+    schema: kind === 'truck' ? truckSchema : trailerSchema,
+    record: unit ?? BLANK,
+    save: send,
+  });
+  const [retire, isRetiring] = useAction(async () => {
+    const message = 'It leaves the lists and reminders. Past trips keep it.';
+    if (
+      !(await askToConfirm({
+        title: `Retire unit ${unit.unit}?`,
+        message,
+        confirmLabel: 'Retire',
+        isDestructive: true,
+      }))
+    )
+      return;
+    await send({ active: false });
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen form={form} title={unit ? `Unit ${unit.unit}` : `New ${kind}`} isGuarded={unit?.active}>
+      <Card>
+        <Field form={form} name="unit" label="Unit number" {...CAPITALS} />
+        <Field form={form} name="vin" label="VIN" {...CAPITALS} />
+        <VinWarning control={form.control} />
+        <View style={tw`flex-row gap-3`}>
+          <Field form={form} name="plate" label="Plate" style={tw`flex-2`} {...CAPITALS} />
+          <Field form={form} name="plate_state" label="State" style={tw`flex-1`} {...CAPITALS} />
+        </View>
+      </Card>
+      <Card title="Renewals">
+        <Field form={form} name="registration_expiry" as={DateBox} label="Registration expiry" isClearable />
+        {kind === 'truck' && (
+          <Field form={form} name="inspection_expiry" as={DateBox} label="Inspection expiry" isClearable />
+        )}
+      </Card>
+      {unit?.active && (
+        <Button variant="dangerLink" title={`Retire this ${kind}`} isBusy={isRetiring} onPress={retire} />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function EquipmentEditorScreen({ route: { params }, navigation }) {
+  const kind = params.kind === 'trailer' ? 'trailer' : 'truck';
+  const unit = useCachedRecord(`${kind}s`, params.id);
+  const hasSynced = useHasSynced();
+  if (params.id && !unit)
+    return <PendingScreen title="Equipment" error={hasSynced ? new Refusal('not_found') : null} />;
+  return <EquipmentForm kind={kind} unit={unit} navigation={navigation} />;
+}

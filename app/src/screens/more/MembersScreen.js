@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { describeRoles, isAdmin } from '#rules/roles';
+import Avatar from '../../components/common/Avatar';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import List from '../../components/common/List';
+import Pending from '../../components/common/Pending';
+import Row from '../../components/common/Row';
+import Screen from '../../components/common/Screen';
+import InviteSheet from '../../components/more/InviteSheet';
+import { useMembers } from '../../store/recordHooks';
+import { useMember } from '../../store/sessionHooks';
+
+export default function MembersScreen({ navigation }) {
+  const members = useMembers();
+  const canEdit = isAdmin(useMember());
+  const [isInviting, setIsInviting] = useState(false);
+
+  const renderMember = ({ item }) => (
+    <Card isFlush>
+      <Row
+        leading={<Avatar name={item.full_name} />}
+        title={item.full_name}
+        detail={describeRoles(item)}
+        onPress={canEdit ? () => navigation.navigate('MemberEditor', { id: item.id }) : undefined}
+        isLast
+      />
+    </Card>
+  );
+  return (
+    <Screen
+      title="Members"
+      footer={<Button isLarge icon="account-plus" title="Generate invite code" onPress={() => setIsInviting(true)} />}
+    >
+      <List data={members} renderItem={renderMember} initialNumToRender={12} ListEmptyComponent={<Pending />} />
+      <InviteSheet visible={isInviting} onClose={() => setIsInviting(false)} />
+    </Screen>
+  );
+}
