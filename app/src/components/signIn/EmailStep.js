@@ -6,6 +6,7 @@ import { useSession } from '../../store/sessionHooks';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import Field from '../forms/Field';
 import SubmitBar from '../forms/SubmitBar';
+import PasskeySignIn from '../passkeys/PasskeySignIn';
 
 const SERVER_HINT = "Enter your company's server address, like trucks.example.com.";
 
@@ -24,11 +25,12 @@ const schema = codeRequestSchema.extend({
 
 export default function EmailStep({ email, onSent }) {
   const server = useSession((session) => session.serverUrl);
+  const chooseServer = (values) => CAN_CHOOSE_SERVER && client.chooseServer(values.server);
   const form = useSchemaForm({
     schema,
     defaultValues: { email, server },
     async onSubmit(values) {
-      if (CAN_CHOOSE_SERVER) await client.chooseServer(values.server);
+      await chooseServer(values);
       const { delivery } = await client.callPublic('post', '/auth/code/request', { email: values.email });
       onSent({ email: values.email, delivery });
     },
@@ -56,6 +58,7 @@ export default function EmailStep({ email, onSent }) {
         {...verbatim}
       />
       <SubmitBar form={form} title="Send me a code" />
+      <PasskeySignIn form={form} onStart={chooseServer} />
     </>
   );
 }

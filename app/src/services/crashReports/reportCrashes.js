@@ -1,0 +1,33 @@
+import { scrubEvent } from './scrubEvent';
+
+const ONLY_SCRUBBED_CRASHES = {
+  beforeSend: scrubEvent,
+  sendDefaultPii: false,
+  maxBreadcrumbs: 0,
+  sendClientReports: false,
+  enableAutoSessionTracking: false,
+  // The native SDKs send these reports themselves, without passing them through `beforeSend`.
+  enableNativeCrashHandling: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
+};
+
+let sentry = null;
+let activeDsn = null;
+let lastChange = Promise.resolve();
+
+async function apply(dsn, userId) {
+  if (dsn !== activeDsn) {
+    await sentry?.close();
+    if (dsn) sentry ??= await import('@sentry/react-native');
+    if (dsn) sentry.init({ dsn, ...ONLY_SCRUBBED_CRASHES });
+    activeDsn = dsn;
+  }
+  sentry?.setUser(userId ? { id: userId } : null);
+}
+
+/** Sends crashes to a Sentry project from now on, or with a null DSN to none. The SDK is loaded only for a DSN. */
+export function reportCrashes(dsn, userId) {
+  lastChange = lastChange.then(() => apply(dsn, userId)).catch(console.warn);
+  return lastChange;
+}
