@@ -1,0 +1,18 @@
+export const KIND_ICONS = {
+  empty_miles: 'road-variant',
+  fuel_surcharge: 'gas-station-outline',
+  stop_pay: 'map-marker-plus',
+  detention: 'timer-sand',
+  layover: 'bed',
+  cancellation: 'truck-remove',
+  bonus: 'star',
+  reimbursement: 'receipt-text',
+  fuel: 'gas-station',
+  advance: 'cash-fast',
+  insurance: 'shield-check',
+  escrow: 'safe',
+  toll: 'boom-gate',
+  adjustment: 'plus-minus-variant',
+  other: 'dots-horizontal',
+  carry_forward: 'arrow-right-bottom',
+};
