@@ -9,6 +9,15 @@ const PAPERS = {
   trailer_id: { registration_expiry: 'Registration' },
 };
 
+/** The truck and trailer of a driver's latest trip, where they are still in service. */
+export function usualEquipment(driverId, trips, units) {
+  const latest = trips
+    .filter((trip) => driverId && trip.driver_id === driverId)
+    .reduce((last, trip) => (last?.pickup_at > trip.pickup_at ? last : trip), null);
+  const inService = (id) => units.find((unit) => unit.id === id)?.id ?? null;
+  return { truck_id: inService(latest?.truck_id), trailer_id: inService(latest?.trailer_id) };
+}
+
 /** From setting out until leaving the last stop, or until its window closes if there is no plan. */
 function bookingOf(trip, company, now) {
   const plan = planTrip(trip, company, now);

@@ -9,8 +9,8 @@ const WORST_FIRST = ['late', 'tight', 'on_time'];
 
 export const VERDICT_LABELS = { on_time: 'On time', tight: 'Tight', late: 'Late' };
 
-function timing(stop, eta, leave_at) {
-  if (!eta) return { stop_id: stop.id, eta: null, leave_at: null, spare_minutes: null, verdict: null };
+function timing(stop, eta = null, leave_at = null) {
+  if (!eta || !stop.appt_to) return { stop_id: stop.id, eta, leave_at, spare_minutes: null, verdict: null };
   // Times count to the minute, as they are shown: 08:00:40 is not late for 08:00.
   const spare_minutes = Math.ceil(minutesBetween(eta, stop.appt_to)) || 0;
   const verdict = spare_minutes < 0 ? 'late' : spare_minutes <= TIGHT_MINUTES ? 'tight' : 'on_time';
@@ -28,7 +28,7 @@ function clockAtFirstStop(arrival, emptyDrive, hoursLeft) {
 
 /** Spends the time at a stop: the wait for its window, then the work, cut short or drawn out by what was recorded. */
 function stayAt(clock, stop, pace, { notBefore, notAfter }) {
-  clock.waitUntil(Math.min(Date.parse(stop.appt_from), notAfter));
+  if (stop.appt_from) clock.waitUntil(Math.min(Date.parse(stop.appt_from), notAfter));
   const minutes = isDockStop(stop) ? pace.dock_minutes : pace.other_stop_minutes;
   clock.workUntil(Math.min(clock.time + minutes * MINUTE_MS, notAfter));
   clock.holdUntil(notBefore);
@@ -51,7 +51,7 @@ function runTrip(trip, miles, pace, now) {
 
   const timings = stops.map((stop, index) => {
     if (index > first) clock.drive(driveTime(legs[index - 1]), nextArrival(index));
-    if (index < reached && !stop.arrived_at) return timing(stop, null);
+    if (index < reached && !stop.arrived_at) return timing(stop);
 
     clock.waitUntil(stop.arrived_at ? Date.parse(stop.arrived_at) : present);
     const eta = stop.arrived_at ?? toInstant(clock.time);
@@ -72,12 +72,13 @@ function runTrip(trip, miles, pace, now) {
 }
 
 const recordedOnly = (trip) => ({
-  stops: trip.stops.map((stop) => timing(stop, stop.arrived_at, stop.departed_at ?? null)),
+  stops: trip.stops.map((stop) => timing(stop, stop.arrived_at, stop.departed_at)),
   segments: [],
 });
 
 /**
  * An estimate of a trip within legal hours. `now` matters only once the trip is moving.
+ * Stops after the first may lack a window, as they do while a trip is being typed.
  *   stops     for each: eta (the arrival, once recorded), leave_at, spare_minutes and verdict. All are null for a stop
  *             that was skipped, and for those ahead on a trip that is over or has no miles to go by.
  *   verdict   the worst of the stops still ahead, or null

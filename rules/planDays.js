@@ -5,7 +5,8 @@ const midnight = (day, zone) => fromWallTime(`${day}T00:00`, zone);
 
 /**
  * A plan's segments cut at midnight in one zone, as a duty log is: `{ day, minutes, driving_minutes, parts }`.
- * A part has its `kind`, and `offset` and `length` in minutes. A day has 23 or 25 hours when the clocks change.
+ * A part is its segment, with the `offset` and `length` in minutes of its share of the day.
+ * A day has 23 or 25 hours when the clocks change.
  * Days that lie wholly inside one wait are left out.
  */
 export function planDays(segments, zone) {
@@ -17,7 +18,7 @@ export function planDays(segments, zone) {
       const length = minutesBetween(from, earlier(end, closes));
       if (length <= 0) continue;
       if (!days.has(day)) days.set(day, { day, minutes: minutesBetween(opens, closes), driving_minutes: 0, parts: [] });
-      days.get(day).parts.push({ kind, offset: minutesBetween(opens, from), length });
+      days.get(day).parts.push({ kind, start, end, offset: minutesBetween(opens, from), length });
       if (kind === 'drive') days.get(day).driving_minutes += length;
     }
   }

@@ -3,6 +3,7 @@ import { pick } from './objects.js';
 import { PAY_TERM_FIELDS, payFaults, resolvePayTerms } from './payTerms.js';
 import { invalidFields, Refusal } from './Refusal.js';
 import { deriveTrip } from './tracking.js';
+import { tripPay } from './tripPay.js';
 
 const PAID_ON_FIELDS = [...PAY_TERM_FIELDS, 'line_haul', 'loaded_miles', 'empty_miles', 'driver_id'];
 const PAID_ON_STOP_FIELDS = ['id', 'type', 'address', 'time_zone', 'appt_from', 'appt_to'];
@@ -77,15 +78,28 @@ function checkEdit(before, after, changes) {
   if (faults) throw invalidFields(faults);
 }
 
-/** The trip after validated changes. `driverTerms` are those of the driver it will then have; `gazetteer` places its stops. */
-export function editTrip(trip, changes, { driverTerms, newId, gazetteer }) {
+function withChanges(trip, changes, driverTerms) {
   const isReassigned = trip.driver_id && changes.driver_id !== undefined && changes.driver_id !== trip.driver_id;
-  const edited = {
+  return {
     ...trip,
     // Hours left are one driver's own.
     hours_left: isReassigned ? null : trip.hours_left,
     ...changes,
     ...resolvePayTerms(trip, changes, driverTerms),
+  };
+}
+
+/** The trip as an unsaved edit would leave it. While `faults` stand in the way of its pay, `total_pay` is null. */
+export function previewEdit(trip, changes, driverTerms) {
+  const edited = withChanges(trip, changes, driverTerms);
+  const faults = payFaults(edited, changes);
+  return { faults, trip: { ...edited, ...(faults || edited.rate === null ? { total_pay: null } : tripPay(edited)) } };
+}
+
+/** The trip after validated changes. `driverTerms` are those of the driver it will then have; `gazetteer` places its stops. */
+export function editTrip(trip, changes, { driverTerms, newId, gazetteer }) {
+  const edited = {
+    ...withChanges(trip, changes, driverTerms),
     stops: changes.stops ? mergeStops(trip.stops, changes.stops, { newId, gazetteer }) : trip.stops,
     loads: (changes.loads ?? trip.loads).map((load, index) => ({
       ...nulls(['pieces', 'broker_ref']),

@@ -39,6 +39,13 @@ export function earningsArithmetic({ rate_type, rate, loaded_miles, line_haul })
   return rate_type === 'flat' ? 'Flat rate' : 'No rate yet';
 }
 
+/** A driver's base pay in a few words: "$0.575 a mile". */
+export function describeTerms(terms) {
+  if (!terms) return 'No pay terms';
+  if (terms.rate_type === 'percent') return `${formatPercent(terms.rate)} of the line haul`;
+  return `${formatRate(terms.rate)} a ${terms.rate_type === 'flat' ? 'trip' : 'mile'}`;
+}
+
 function extra(kind, quantity, rate, describe, details) {
   const amount = multiplyMoney(rate ?? 0, quantity);
   if (!isPositive(amount)) return [];

@@ -38,13 +38,17 @@ const stopSchema = z
     error: 'The window cannot close before it opens.',
   });
 
-const hasStop = (type) => (stops) => stops.some((stop) => stop.type === type);
+/** Checked even while the stops have faults of their own, so that a form names everything at once. */
+const hasStop = (type) =>
+  z.refine((stops) => stops.some((stop) => stop?.type === type), {
+    error: `Add a ${type} stop: a trip needs at least one.`,
+    when: ({ value }) => Array.isArray(value),
+  });
 
 const stopsSchema = z
   .array(stopSchema, 'Add a pickup and a delivery.')
   .max(LIMITS.stopsPerTrip, `A trip can have at most ${LIMITS.stopsPerTrip} stops.`)
-  .refine(hasStop('pickup'), 'Add a pickup stop: a trip needs at least one.')
-  .refine(hasStop('delivery'), 'Add a delivery stop: a trip needs at least one.');
+  .check(hasStop('pickup'), hasStop('delivery'));
 
 const loadSchema = z.object({
   commodity: text('Enter the commodity.'),

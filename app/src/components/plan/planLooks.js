@@ -1,0 +1,18 @@
+export const STOP_LOOKS = {
+  pickup: { icon: 'map-marker', tone: 'green' },
+  delivery: { icon: 'map-marker', tone: 'red' },
+  fuel: { icon: 'gas-station', tone: 'blue' },
+  other: { icon: 'flag-variant', tone: 'grey' },
+};
+
+export const VERDICT_TONES = { on_time: 'green', tight: 'amber', late: 'red' };
+
+/** Segments differ in height as well as colour, so that the strip reads without colour vision. */
+export const SEGMENT_LOOKS = {
+  drive: { label: 'Driving', bar: 'h-6 bg-brand' },
+  dock: { label: 'At a stop', bar: 'h-4 bg-steel' },
+  break: { label: 'Break', bar: 'h-6 bg-amber' },
+  wait: { label: 'Waiting', bar: 'h-1 bg-steel' },
+  rest: { label: 'Rest', bar: 'h-2 bg-hint' },
+  restart: { label: '34-hour restart', bar: 'h-2 bg-ink' },
+};

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { FRESH_HOURS } from '#rules/DutyClock';
+import { isOpen } from '#rules/tracking';
+import { tw } from '../../styles/theme';
+import Field from '../forms/Field';
+import PlanCard from '../plan/PlanCard';
+import Disclosure from './Disclosure';
+import { useTripPreview } from './TripPreview';
+
+const CLOCK_LABELS = { drive: 'Driving', shift: 'Shift', cycle: 'Cycle', until_break: 'Until break' };
+const nameOf = (clock) => `hours_left.${clock}`;
+
+function Plan({ children }) {
+  const { trip, plan } = useTripPreview();
+  return (
+    isOpen(trip) && (
+      <PlanCard trip={trip} plan={plan}>
+        {children}
+      </PlanCard>
+    )
+  );
+}
+
+export default function LivePlan({ form }) {
+  return (
+    <Plan>
+      <Disclosure form={form} names={Object.keys(CLOCK_LABELS).map(nameOf)} title="Driver's hours left on setting out">
+        <View style={tw`flex-row flex-wrap gap-3`}>
+          {Object.entries(CLOCK_LABELS).map(([clock, label]) => (
+            <Field
+              key={clock}
+              form={form}
+              name={nameOf(clock)}
+              label={`${label} (hours)`}
+              placeholder={String(FRESH_HOURS[clock])}
+              inputMode="decimal"
+              style={tw`grow basis-2/5`}
+            />
+          ))}
+        </View>
+      </Disclosure>
+    </Plan>
+  );
+}

@@ -1,0 +1,61 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { parseClockTime } from '#rules/clockTime';
+import { tw } from '../../styles/theme';
+import Field from '../forms/Field';
+import DayChoice from './DayChoice';
+import { zoneName } from './PlaceField';
+
+function TimeField({ form, name, ...props }) {
+  function tidy() {
+    const time = parseClockTime(form.getValues(name) ?? '');
+    if (time) form.setValue(name, time);
+  }
+  return <Field form={form} name={name} inputMode="numeric" onBlur={tidy} style={tw`flex-1`} {...props} />;
+}
+
+/** A stop's appointment. Days are tapped and times typed, which takes a third of the taps of a phone's pickers. */
+export default function WindowFields({ form, index, zone }) {
+  const path = `stops.${index}`;
+  const previousDay = useWatch({ control: form.control, name: `stops.${Math.max(0, index - 1)}.from_day` });
+  const inZone = zone ? ` (${zoneName(zone)})` : '';
+
+  /** Later stops that have no time yet move along with this one. */
+  function changeDay(day) {
+    form.getValues('stops').forEach((stop, other) => {
+      const follows = day && other > index && !stop.appt_from && stop.from_day < day;
+      if (other === index || follows) form.setValue(`stops.${other}.from_day`, day);
+    });
+    form.clearErrors(`${path}.from_day`);
+  }
+
+  const goToNextStop = () => form.setFocus(`stops.${index + 1}.address`);
+  return (
+    <>
+      <View style={tw`flex-row gap-3`}>
+        <TimeField
+          form={form}
+          name={`${path}.appt_from`}
+          label={`Opens${inZone}`}
+          aria-label="Opens"
+          placeholder="24-hour, 0800"
+          onSubmitEditing={goToNextStop}
+        />
+        <TimeField
+          form={form}
+          name={`${path}.appt_to`}
+          label="Closes"
+          placeholder="Same time"
+          onSubmitEditing={goToNextStop}
+        />
+      </View>
+      <Field
+        form={form}
+        name={`${path}.from_day`}
+        as={DayChoice}
+        firstDay={index > 0 ? previousDay : null}
+        onChange={changeDay}
+      />
+    </>
+  );
+}

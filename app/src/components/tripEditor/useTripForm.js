@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import * as z from 'zod';
+import { pick } from '#rules/objects';
+import { loadGazetteer } from '#rules/places/loadGazetteer';
+import { readTripValues } from '#rules/tripForm/readTripValues';
+import { differingFields, tripValuesOf } from '#rules/tripForm/tripValues';
+import { client } from '../../store/client';
+import { askToConfirm } from '../../utils/askToConfirm';
+import { showDone } from '../../utils/toasts';
+import { useSchemaForm } from '../../utils/useSchemaForm';
+
+const OVERWRITE = {
+  title: 'Someone else changed this trip',
+  message: 'They edited the same part as you. Saving replaces their change with yours.',
+  confirmLabel: 'Save mine',
+  cancelLabel: 'Not yet',
+};
+
+const schema = z.any().transform(async (values, context) => {
+  // Without the table a place is unknown, and the form asks for its zone.
+  const { body, issues = [] } = readTripValues(values, await loadGazetteer().catch(() => null));
+  issues.forEach(({ path, message }) => context.addIssue({ code: 'custom', path, message }));
+  return body;
+});
+
+const saveTrip = (request) => client.workspace.save('trips', request);
+
+/** Sends only what was changed here, so that a driver's tap or a colleague's edit in the meantime is no conflict. */
+async function saveEdit(trip, body, values, base) {
+  const fields = differingFields(values, base);
+  const latest = tripValuesOf(trip);
+  const changedByOthers = differingFields(latest, base).filter((field) => fields.includes(field));
+  const isContested = differingFields(values, latest).some((field) => changedByOthers.includes(field));
+  if (isContested && !(await askToConfirm(OVERWRITE))) return null;
+  if (fields.includes('driver_id')) fields.push('hours_left');
+  return saveTrip((api) => api.patch(`/trips/${trip.id}`, { ...pick(body, fields), version: trip.version }));
+}
+
+/**
+ * The editor's form, which keeps a draft as it changes. `start` is `{ id, base, values }`: the trip's id, the values
+ * before any editing, and those to show. `trip` is the stored trip, unless this is a new one.
+ */
+export function useTripForm({ trip, start, draft: { keep, drop } }) {
+  const navigation = useNavigation();
+  const wasSent = useRef(false);
+  const { id, base } = start;
+
+  async function saveNew(body) {
+    const isRetry = wasSent.current;
+    wasSent.current = true;
+    const created = await saveTrip((api) => api.post('/trips', { ...body, id }));
+    // An earlier try may have arrived although its reply did not, and the form may have changed since.
+    return isRetry ? saveTrip((api) => api.patch(`/trips/${id}`, body)) : created;
+  }
+
+  const form = useSchemaForm({
+    schema,
+    defaultValues: start.values,
+    async onSubmit(body) {
+      const saved = await (trip ? saveEdit(trip, body, form.getValues(), base) : saveNew(body));
+      if (!saved) return;
+      await drop();
+      if (trip) navigation.popTo('TripDetail', { id });
+      else navigation.replace('TripDetail', { id });
+    },
+  });
+
+  const { subscribe, getValues, isSaving } = form;
+  useEffect(() => {
+    const isChanged = () => differingFields(getValues(), base).length > 0;
+    const stopKeeping = subscribe({
+      formState: { values: true },
+      callback: () => (isChanged() ? keep({ id, base, values: getValues() }) : drop()),
+    });
+    const stopTelling = navigation.addListener('beforeRemove', () => {
+      if (isChanged() && !isSaving.current) showDone('Not saved yet. Your draft is kept on this device.');
+    });
+    return () => [stopKeeping, stopTelling].forEach((stop) => stop());
+  }, [subscribe, getValues, isSaving, navigation, keep, drop, id, base]);
+
+  return form;
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { usualEquipment } from '#rules/assignment';
+import { dayOf } from '#rules/days';
+import { copiedTripValues, newTripValues, tripValuesOf } from '#rules/tripForm/tripValues';
+import Pending from '../../components/common/Pending';
+import Screen from '../../components/common/Screen';
+import TripForm from '../../components/tripEditor/TripForm';
+import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
+import { platform } from '../../services/platform';
+import { useCollection, useEquipment, useMembers, useRecord } from '../../store/recordHooks';
+import { useStoredDraft } from '../../store/useStoredDraft';
+import { askToConfirm } from '../../utils/askToConfirm';
+
+const START_OVER = {
+  title: 'Discard this draft?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+function Editor({ trip, original, draft }) {
+  const trips = useCollection('trips');
+  const units = [...useEquipment('trucks'), ...useEquipment('trailers')];
+  const driver_id = useSoleDriverId();
+
+  function freshStart() {
+    const today = dayOf(new Date());
+    const blank = () => newTripValues({ driver_id, ...usualEquipment(driver_id, trips, units) }, today);
+    const base = trip ? tripValuesOf(trip) : original ? copiedTripValues(original, today) : blank();
+    return { id: trip?.id ?? platform.newId(), base, values: base };
+  }
+
+  // A new trip's draft is stale if its save arrived although the reply did not.
+  const isDraftUseful = draft.stored && (trip || !trips.some(({ id }) => id === draft.stored.id));
+  const [start, setStart] = useState(() => (isDraftUseful ? draft.stored : freshStart()));
+
+  async function startOver() {
+    if (!(await askToConfirm(START_OVER))) return;
+    draft.drop();
+    setStart(freshStart());
+  }
+
+  return (
+    <TripForm key={String(start === draft.stored)} trip={trip} start={start} draft={draft} onStartOver={startOver} />
+  );
+}
+
+/** Creates a trip, edits the one with `id`, or starts a new one from `copyOf`. */
+export default function TripEditorScreen({ route }) {
+  const { id, copyOf } = route.params ?? {};
+  const { data: source, error, refetch } = useRecord('trips', id ?? copyOf);
+  const name = `trip ${id ?? `new ${copyOf ?? ''}`}`;
+  const draft = useStoredDraft(name);
+  const hasMembers = useMembers().length > 0;
+
+  if (!draft.isLoaded || !hasMembers || ((id || copyOf) && !source)) {
+    return (
+      <Screen title={id ? 'Edit trip' : 'New trip'}>
+        <Pending error={error} refetch={refetch} />
+      </Screen>
+    );
+  }
+  return <Editor key={name} trip={id ? source : undefined} original={source} draft={draft} />;
+}
