@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DialogHost from './src/components/common/DialogHost';
 import ToastHost from './src/components/common/ToastHost';
+import ReminderHost from './src/navigation/ReminderHost';
 import RootNavigation from './src/navigation/RootNavigation';
 import { keepAppOffline } from './src/services/offlineShell';
 import { client } from './src/store/client';
@@ -29,6 +30,7 @@ export default function App() {
         <QueryClientProvider client={client.queries}>
           <StatusBar style="dark" />
           {(areFontsReady || fontError) && <RootNavigation />}
+          <ReminderHost />
           <DialogHost />
           <ToastHost />
         </QueryClientProvider>

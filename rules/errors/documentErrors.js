@@ -9,4 +9,7 @@ export const documentErrors = {
   too_many_pages: [413, 'A document is limited to 50 pages.'],
   document_too_large: [413, 'Together these pages are over the limit of 50 MB. Split them into two documents.'],
   link_expired: [403, 'This link has expired. Open the file again from the app.'],
+
+  // The app raises this itself.
+  local_copy_missing: [410, 'This file is no longer on this device. Scan it again.'],
 };

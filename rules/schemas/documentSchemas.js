@@ -12,7 +12,7 @@ const storageKeys = z
   .min(1, 'Add at least one page.')
   .max(LIMITS.pagesPerDocument, `A document is limited to ${LIMITS.pagesPerDocument} pages.`);
 
-export const documentDetailsSchema = z.object({
+const documentDetailsSchema = z.object({
   doc_type: oneOf(Object.keys(DOCUMENT_LABELS)),
   owner_type: ownerType,
   owner_id: optional(uuid('Choose whose document this is.')),
@@ -24,6 +24,15 @@ export const newDocumentSchema = documentDetailsSchema.extend({
   trip_id: optional(uuid()),
   storage_keys: storageKeys,
 });
+
+/** The form may wait in the outbox, so it settles now what the server would otherwise refuse later. */
+export const documentFormSchema = documentDetailsSchema
+  .extend({ doc_type: oneOf(Object.keys(DOCUMENT_LABELS), 'Choose a type.'), storage_keys: storageKeys })
+  .refine(({ owner_type, owner_id }) => owner_type === 'company' || owner_id, {
+    path: ['owner_id'],
+    error: 'Choose whose document this is.',
+    when: () => true,
+  });
 
 export const documentEditSchema = documentDetailsSchema
   .partial()

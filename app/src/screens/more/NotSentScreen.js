@@ -7,6 +7,7 @@ import List from '../../components/common/List';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
+import FileLink from '../../components/files/FileLink';
 import { client } from '../../store/client';
 import { useOutbox } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
@@ -21,6 +22,8 @@ const DISCARD = {
 };
 
 function NotSentCard({ item }) {
+  const { storage_keys, attachment_key, receipt_key } = item.payload;
+  const fileKeys = storage_keys ?? [attachment_key, receipt_key].filter(Boolean);
   const [retry] = useAction(() => client.workspace.outbox.retry(item.id));
   const [discard] = useAction(async () => {
     if (!(await askToConfirm(DISCARD))) return;
@@ -35,6 +38,13 @@ function NotSentCard({ item }) {
         </Text>
         <Text variant="caption">Made {format(item.created_at, 'MMM d, HH:mm')} on this device</Text>
       </View>
+      {fileKeys.length > 0 && (
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {fileKeys.map((key, index) => (
+            <FileLink key={key} fileKey={key} title={`Page ${index + 1}`} style={tw`h-24 w-18`} />
+          ))}
+        </View>
+      )}
       <Notice tone="red" text={item.reason} />
       <View style={tw`flex-row gap-2`}>
         <Button variant="neutral" title="Discard" onPress={discard} style={tw`flex-1`} />

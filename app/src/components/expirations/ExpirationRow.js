@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDay } from '#rules/days';
+import { expiryStatus } from '#rules/expirations';
+import { isAdmin } from '#rules/roles';
+import { useMember } from '../../store/sessionHooks';
+import Pill from '../common/Pill';
+import Row from '../common/Row';
+
+const ICONS = {
+  members: 'card-account-details-outline',
+  trucks: 'truck-outline',
+  trailers: 'truck-trailer',
+  documents: 'file-document-outline',
+};
+
+/** Only an admin edits others' dates, so a dispatcher is taken to the list that shows them. */
+function screenOf({ source_table, source_id: id }, member) {
+  if (source_table === 'documents') return ['DocumentViewer', { id }];
+  if (id === member.id) return ['Profile'];
+  if (source_table === 'members') return isAdmin(member) ? ['MemberEditor', { id }] : ['Members'];
+  const kind = source_table === 'trucks' ? 'truck' : 'trailer';
+  return isAdmin(member) ? ['EquipmentEditor', { kind, id }] : ['Equipment', { kind }];
+}
+
+export default function ExpirationRow({ expiration, today, isLast }) {
+  const navigation = useNavigation();
+  const member = useMember();
+  const { source_table, title, owner, due } = expiration;
+  const status = expiryStatus(due, today);
+  return (
+    <Row
+      icon={ICONS[source_table]}
+      tone={status.tone}
+      title={title}
+      detail={`${owner}\n${formatDay(due)}`}
+      trailing={<Pill {...status} />}
+      isLast={isLast}
+      onPress={() => navigation.navigate(...screenOf(expiration, member))}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { FILE_EXTENSIONS } from '#rules/files';
+
+// In the documents folder, since iOS purges the cache. Addresses are never stored, since an update moves the folder.
+const folderOf = (prefix) => new Directory(Paths.document, prefix, 'files');
+const fileOf = (prefix, name, mime) => new File(folderOf(prefix), `${name}.${FILE_EXTENSIONS[mime]}`);
+
+/** Files on this device, by user `prefix` and name. */
+export const localFiles = {
+  readBytes: (uri) => new File(uri).bytes(),
+
+  /** `{ uri, mime, size, formPart }`, or null. */
+  async find(prefix, name) {
+    const mime = Object.keys(FILE_EXTENSIONS).find((type) => fileOf(prefix, name, type).exists);
+    if (!mime) return null;
+    const { uri, size } = fileOf(prefix, name, mime);
+    return { uri, mime, size, formPart: { uri, name, type: mime } };
+  },
+
+  /** A file gets its name only when it is whole. */
+  async write(prefix, name, mime, bytes) {
+    folderOf(prefix).create({ intermediates: true, idempotent: true });
+    const partial = new File(folderOf(prefix), `${name}.partial`);
+    partial.write(bytes);
+    await partial.move(fileOf(prefix, name, mime), { overwrite: true });
+  },
+
+  /** Removes each file for which `isUnwanted(name, savedAtMs)` holds. */
+  async removeWhere(prefix, isUnwanted) {
+    if (!folderOf(prefix).exists) return;
+    for (const file of folderOf(prefix).list()) {
+      if (isUnwanted(file.name.replace(/\.\w+$/, ''), file.lastModified)) file.delete();
+    }
+  },
+};
