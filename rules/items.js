@@ -24,6 +24,8 @@ export const ENTERABLE_KINDS = ITEM_KINDS.filter((kind) => kind !== 'carry_forwa
 /** The kinds for which a form starts on "Deduct". */
 export const USUALLY_DEDUCTED = ['fuel', 'advance', 'insurance', 'escrow', 'toll', 'other'];
 
+export const CLAIM_LABELS = { claimed: 'Open claim', accepted: 'Accepted claim', rejected: 'Rejected claim' };
+
 export const isDeduction = (item) => isNegative(item.amount);
 export const isCarried = (item) => item.kind === 'carry_forward';
 export const isEscrowRefund = (item) => item.kind === 'escrow' && isPositive(item.amount);

@@ -1,7 +1,16 @@
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
-import { dayOf, shiftDay } from './days.js';
-import { absoluteMoney, compareMoney, isNegative, isPositive, negateMoney, subtractMoney, sumMoney } from './money.js';
+import { dayOf, formatDay, shiftDay } from './days.js';
+import {
+  absoluteMoney,
+  compareMoney,
+  formatMoney,
+  isNegative,
+  isPositive,
+  negateMoney,
+  subtractMoney,
+  sumMoney,
+} from './money.js';
 
 export const FREQUENCY_LABELS = { week: 'Weekly', month: 'Monthly' };
 
@@ -28,4 +37,13 @@ export function dueInstalments(rule, until) {
     after = { ...after, yielded_count: after.yielded_count + 1, yielded_total };
   }
   return { instalments, rule: after };
+}
+
+/** "Weekly · next Nov 9 · $400.00 of $500.00". */
+export function describeRecurring(rule) {
+  const next = nextInstalment(rule);
+  const progress = rule.cap ? [`${formatMoney(rule.yielded_total)} of ${formatMoney(rule.cap)}`] : [];
+  return [FREQUENCY_LABELS[rule.every], next ? `next ${formatDay(next.date, 'MMM d')}` : 'ended', ...progress].join(
+    ' · ',
+  );
 }

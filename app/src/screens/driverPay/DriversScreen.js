@@ -1,0 +1,54 @@
+import { LIMITS } from '#rules/limits';
+import { formatMoney, isPositive } from '#rules/money';
+import Avatar from '../../components/common/Avatar';
+import BlankSlate from '../../components/common/BlankSlate';
+import Card from '../../components/common/Card';
+import List from '../../components/common/List';
+import Pending from '../../components/common/Pending';
+import Row from '../../components/common/Row';
+import Screen from '../../components/common/Screen';
+import Amount from '../../components/items/Amount';
+import { BALANCE_TOPICS } from '../../store/ledgerHooks';
+import { useServerList } from '../../store/serverHooks';
+
+function describeStanding({ active, open_claims, escrow, carried, unpaid: { trip_count } }) {
+  const facts = [
+    !active && 'Removed',
+    open_claims > 0 && `${open_claims} ${open_claims === 1 ? 'claim' : 'claims'} to answer`,
+    trip_count > 0 && `${trip_count} ${trip_count === 1 ? 'trip' : 'trips'} waiting`,
+    isPositive(escrow) && `${formatMoney(escrow)} in escrow`,
+    isPositive(carried) && `${formatMoney(carried)} carried`,
+  ];
+  return facts.filter(Boolean).join(' · ') || 'No trips waiting';
+}
+
+export default function DriversScreen({ navigation }) {
+  const drivers = useServerList('/balances', { params: { limit: LIMITS.recordsPerPage }, topics: BALANCE_TOPICS });
+  const renderDriver = ({ item }) => (
+    <Card isFlush>
+      <Row
+        leading={<Avatar name={item.full_name} />}
+        title={item.full_name}
+        detail={describeStanding(item)}
+        trailing={<Amount amount={item.unpaid.total} />}
+        onPress={() => navigation.navigate('DriverPay', { id: item.id })}
+        isLast
+      />
+    </Card>
+  );
+  const invite = { title: 'Go to Members', onPress: () => navigation.navigate('Members') };
+  const nobody = (
+    <BlankSlate icon="account-group" title="No drivers yet" hint="Invite one with a code." action={invite} />
+  );
+  return (
+    <Screen title="Drivers" subtitle="Earned, not yet paid">
+      <List
+        data={drivers.items}
+        renderItem={renderDriver}
+        initialNumToRender={10}
+        onEndReached={drivers.loadMore}
+        ListEmptyComponent={drivers.items ? nobody : <Pending {...drivers} />}
+      />
+    </Screen>
+  );
+}
