@@ -7,6 +7,7 @@ import { dayInZone, earlier, later } from './zones.js';
 
 export const TRIP_STATUSES = ['planned', 'in_progress', 'delivered', 'cancelled'];
 export const TAP_FIELDS = { arrive: 'arrived_at', depart: 'departed_at' };
+export const TAP_LABELS = { arrive: 'Arrived', depart: 'Departed' };
 
 const CORRECTION_MARKS = { arrived_at: 'arrival_corrected', departed_at: 'departure_corrected' };
 

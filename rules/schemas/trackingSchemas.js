@@ -13,6 +13,11 @@ export const correctionSchema = z.object({
   departed_at: instant.optional(),
 });
 
+const wallTime = z.iso.datetime({ local: true, precision: -1, error: 'Choose a date and time.' }).optional();
+
+/** A correction as its form holds it, by the clock at the stop. */
+export const wallTimesSchema = z.object({ arrived_at: wallTime, departed_at: wallTime });
+
 export const tripListQuery = z
   .object({
     ...pageFields,
