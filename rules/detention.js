@@ -2,7 +2,7 @@ import { multiplyMoney } from './money.js';
 import { isDockStop } from './stops.js';
 import { addMinutes, later, minutesBetween } from './zones.js';
 
-const DEFAULT_FREE_MINUTES = 120;
+export const DEFAULT_FREE_MINUTES = 120;
 const LATE_GRACE_MINUTES = 15;
 const BILLING_STEP_MINUTES = 15;
 

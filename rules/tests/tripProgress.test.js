@@ -3,12 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { dockClock } from '../detention.js';
 import { dockReport } from '../dockReport.js';
+import { loadGazetteer } from '../places/loadGazetteer.js';
 import { Refusal } from '../Refusal.js';
 import { formatAppointment } from '../stops.js';
 import { applyTap, correctTimes, undoTap } from '../tracking.js';
 import { BLANK_TRIP, editTrip } from '../tripEditing.js';
 import { activeTripOf, deliversTrip, inBoardOrder, nextTap, stopsLeftOpen, tripOutlook } from '../tripProgress.js';
 
+const gazetteer = await loadGazetteer();
 const at = (clock, day = '01') => new Date(`2027-03-${day}T${clock}:00-06:00`).toISOString();
 const NOW = at('00:00', '09');
 const stop = (type, address, opens, closes = opens) => ({
@@ -26,7 +28,7 @@ function tripOf(fields) {
   return editTrip(
     BLANK_TRIP,
     { ...changes, loaded_miles: 220, stops: [...stops, stop('delivery', 'Gary, IN', '12:00', '20:00')], ...fields },
-    { newId: () => `stop ${count++}` },
+    { newId: () => `stop ${count++}`, gazetteer },
   );
 }
 

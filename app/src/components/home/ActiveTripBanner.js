@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { formatAppointment } from '#rules/stops';
+import { softShadow, tw } from '../../styles/theme';
+import Button from '../common/Button';
+import Icon from '../common/Icon';
+import Pill from '../common/Pill';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import { ALERT_LOOKS, STATUS_LOOKS } from '../trips/tripLooks';
+import { outlookText, stopPosition } from '../trips/tripWords';
+import { useStopLinks } from '../trips/useStopLinks';
+import { useStopTaps } from '../trips/useStopTaps';
+
+// Darker than the banner, not lighter, so that white text over them keeps its contrast.
+const CIRCLES = ['-top-12 -right-8 h-40 w-40', 'top-16 right-24 h-16 w-16', '-bottom-10 -left-6 h-28 w-28'];
+
+function QuietButton({ title, icon, disabled, ...props }) {
+  return (
+    <Touchable {...props} disabled={disabled} style={tw`min-h-12 flex-row items-center gap-2 px-2`}>
+      <Icon name={icon} size={20} color="white" />
+      <Text variant="label" color="white">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function ActiveTripBanner({ trip, outlook, onOpen }) {
+  const { next, alert, eta, dock } = outlook;
+  const { tapButton, undoButton } = useStopTaps(trip, { onDelivered: () => onOpen(trip.id) });
+  const { navigateButton, shareButton } = useStopLinks(trip, next.stop);
+  return (
+    <View style={[tw`overflow-hidden rounded-2xl bg-action px-4 pt-4 pb-1`, softShadow]}>
+      {CIRCLES.map((place) => (
+        <View key={place} style={tw.style('absolute rounded-full bg-black/10', place)} />
+      ))}
+      <Touchable onPress={() => onOpen(trip.id)} style={tw`pb-4`}>
+        <View style={tw`flex-row items-center gap-2 pb-2`}>
+          <Text variant="strong" color="white" numberOfLines={1} style={tw`min-w-16 flex-1`}>
+            {trip.reference}
+          </Text>
+          {alert && <Pill {...ALERT_LOOKS[alert]} />}
+          <Pill {...STATUS_LOOKS[trip.status]} />
+        </View>
+        <Text variant="small" color="white">
+          {stopPosition(trip, next.stop)}
+        </Text>
+        <View style={tw`flex-row items-center`}>
+          <Text variant="figure" color="white" numberOfLines={2} style={tw`flex-1`}>
+            {next.stop.address}
+          </Text>
+          <Icon name="chevron-right" size={28} color="white" />
+        </View>
+        {eta && (
+          <Text variant="small" color="white">
+            Due {formatAppointment(next.stop)}
+          </Text>
+        )}
+        <Text variant={dock ? 'strong' : 'small'} color="white">
+          {outlookText(outlook)}
+        </Text>
+      </Touchable>
+      <Button isLarge variant="secondary" {...tapButton(next)} />
+      <View style={tw`flex-row flex-wrap justify-between pt-1`}>
+        <QuietButton {...(dock ? shareButton : navigateButton)} />
+        {undoButton && <QuietButton {...undoButton} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { readableColumn, tw } from '../../styles/theme';
+import Avatar from '../common/Avatar';
+import IconButton from '../common/IconButton';
+import Text from '../common/Text';
+
+function salutation(now) {
+  const hour = new Date(now).getHours();
+  if (hour < 12) return 'Good morning';
+  return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export default function Greeting({ name, now, onSeeTrips }) {
+  return (
+    <View style={[readableColumn, tw`flex-row items-center gap-3 py-3 pr-2 pl-4`]}>
+      <Avatar name={name} size={48} isRinged />
+      <View style={tw`flex-1`}>
+        <Text variant="small" color="muted">
+          {salutation(now)}
+        </Text>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+      <IconButton icon="magnify" tone="green" label="Find a trip" onPress={onSeeTrips} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { isOffice } from '#rules/roles';
+import TripChatButton from '../../components/chat/TripChatButton';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import Screen from '../../components/common/Screen';
+import Scroller from '../../components/common/Scroller';
+import TripDocuments from '../../components/documents/TripDocuments';
+import TripPlanCard from '../../components/plan/TripPlanCard';
+import DockClockCard from '../../components/tripDetail/DockClockCard';
+import NextActionBar from '../../components/tripDetail/NextActionBar';
+import TimelineStop from '../../components/tripDetail/TimelineStop';
+import TripDistancesCard from '../../components/tripDetail/TripDistancesCard';
+import TripLoadsCard from '../../components/tripDetail/TripLoadsCard';
+import TripMenu from '../../components/tripDetail/TripMenu';
+import TripStatusCard from '../../components/tripDetail/TripStatusCard';
+import TripPayCard from '../../components/tripPay/TripPayCard';
+import { useStopTaps } from '../../components/trips/useStopTaps';
+import { withRouteTrip } from '../../components/trips/withRouteTrip';
+import { useMember } from '../../store/sessionHooks';
+import { useOutlooks } from '../../store/tripHooks';
+import { tw } from '../../styles/theme';
+import { useNow } from '../../utils/useNow';
+
+function TripDetailScreen({ trip, navigation }) {
+  const canEdit = isOffice(useMember()) && trip.status !== 'cancelled';
+  const outlook = useOutlooks(useNow())(trip);
+  const taps = useStopTaps(trip);
+  const next = outlook?.next;
+
+  const goTo = (screen) => () => navigation.navigate(screen, { id: trip.id });
+  const footer = trip.driver_id ? (
+    <NextActionBar trip={trip} next={next} {...taps} />
+  ) : (
+    <Button isLarge title="Assign a driver" icon="account-plus" onPress={goTo('AssignTrip')} />
+  );
+  return (
+    <Screen
+      title={trip.reference}
+      action={canEdit && { icon: 'pencil', label: 'Edit trip', onPress: goTo('TripEditor') }}
+      footer={next && footer}
+    >
+      <Scroller canRefresh>
+        <TripStatusCard trip={trip} outlook={outlook} />
+        {outlook?.dock && <DockClockCard trip={trip} stop={next.stop} clock={outlook.dock} />}
+        <Card style={tw`gap-0`}>
+          {trip.stops.map((stop) => (
+            <TimelineStop
+              key={stop.id}
+              trip={trip}
+              stop={stop}
+              isNext={stop === next?.stop}
+              tapButton={taps.tapButton}
+            />
+          ))}
+        </Card>
+        <TripDocuments trip={trip} />
+        <TripChatButton trip={trip} />
+        <TripPlanCard trip={trip} />
+        <TripLoadsCard loads={trip.loads} />
+        <TripDistancesCard trip={trip} />
+        <TripPayCard trip={trip} />
+        <TripMenu trip={trip} />
+      </Scroller>
+    </Screen>
+  );
+}
+
+export default withRouteTrip(TripDetailScreen);
