@@ -45,7 +45,7 @@ export function applyChoices(rows, choices) {
 }
 
 const sumOf = (rows) => sumMoney(rows.map((row) => row.amount));
-const tally = (rows) => ({ count: rows.length, amount: sumOf(rows) });
+export const tally = (rows) => ({ count: rows.length, amount: sumOf(rows) });
 
 /** `total` is the file's charges; `to_charge`, `duplicate`, `unmatched` and `left_out` add up to it. */
 export function importTotals(rows) {

@@ -1,6 +1,8 @@
 export const IMPORT_KINDS = ['fuel', 'advance', 'toll', 'other'];
 
-/** What a column of a provider's file can hold. Only the date and the amount are needed. */
+export const NEEDED_COLUMNS = ['date', 'amount'];
+
+/** What a column of a provider's file can hold. */
 export const COLUMN_LABELS = {
   date: 'Date',
   amount: 'Amount billed',

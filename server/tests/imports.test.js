@@ -183,6 +183,21 @@ test('credits stay credits, and every row that is not charged says why', async (
   );
 });
 
+test("tolls called payments are charges, and an unnamed top-up is no one's credit", async () => {
+  const rows = ['7,Toll Payment,-5', '7,Toll Payment,-6', '7,Adjustment,2', '-,,300'].map((row) => `2026-11-02,${row}`);
+  const result = await preview(csv('Date,Tag,Type,Amount', ...rows));
+  assert.deepEqual(
+    result.rows.map(({ amount }) => amount),
+    ['-5.00', '-6.00', '2.00', null],
+  );
+});
+
+test('an accent far down a Windows-1252 file is read', async () => {
+  const file = `${longFuelFile(800, ['Sample Alpha'])}\n${EFS.split('\n')[4]}`;
+  const { rows, holders } = await preview(iconv.encode(file, 'windows-1252'));
+  assert.deepEqual([rows.at(-1).driver_id, holders['card:2214']], [ids.jose, '*2214 · JOSÉ SAMPLE 4411 · Unit 102']);
+});
+
 test('a row goes to whoever had the truck that day, and to nobody when that or the name is in doubt', async () => {
   const office = await newOffice();
   const { id: truck_id } = await office.admin.post('/trucks', { unit: '0101', plate: 'TX-99' });

@@ -17,7 +17,7 @@ function partsOf(text) {
     .replace(/USD|US\$|[$\s]/g, '')
     .replace(/[−–]/, '-');
   const [, bracket, sign, innerBracket, written, exponent = '', suffix] = MONEY.exec(bare) ?? [];
-  if (!written) return null;
+  if (!written || bare.includes('(') !== bare.includes(')')) return null;
   const digits = written.replaceAll("'", '');
   const marks = Object.keys(WRITTEN_WITH).filter((mark) => WRITTEN_WITH[mark].test(digits));
   return { digits, exponent, marks, isNegative: Boolean(bracket || innerBracket || suffix) || sign === '-' };

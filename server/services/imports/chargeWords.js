@@ -16,10 +16,10 @@ export const YES = /^(y|yes|true|1|x|c|cancell?ed|void(ed)?)\.?$/i;
 export const TOTAL = /\b(sub-?)?totals?\b/i;
 export const REFUND = /\b(refund|reversal|credit(?! card))\b/i;
 
-/** Never a charge, whatever its sign. A bare "payment" is one only when its sign says so: a toll is a payment too. */
+/** Never a charge, whatever its sign. A bare "payment" is one only when its sign says so. */
 export const TOP_UP =
   /\b(replenish\w*|top[- ]?up|re-?load|rebill|auto[- ]?pay\w*|(prepaid|account|ach|card|check) (payment|deposit)|payment\W+(received|thank))\b/i;
-export const PAYMENT = /\b(payment|pymt|pmt|deposit|transfer)\b/i;
+export const PAYMENT = /\b(?<!toll )(payment|pymt|pmt|deposit|transfer)\b/i;
 
 /** A product that a fuel card names but that is not known here is no fuel: drivers buy all sorts at a truck stop. */
 export function kindOf({ product, description }, usualKind) {

@@ -12,6 +12,7 @@ import { findHeaderRow, ROWS_ABOVE_HEADER, withBestHeader } from './headerRow.js
 import { textOf } from './identifiers.js';
 
 const UNPACKED_MEGABYTES = 150;
+const SAMPLE_BYTES = 32_000;
 const MOST_COLUMNS = 500;
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -35,10 +36,16 @@ function splitText(text, delimiter, limit) {
   return table;
 }
 
+/** chardet would take most of an import's time, so it gets only the stretch around the first byte that is not ASCII. */
+function encodingOf(bytes) {
+  if (isUtf8(bytes)) return 'utf8';
+  const first = bytes.findIndex((byte) => byte > 0x7f);
+  return chardet.detect(bytes.subarray(Math.max(0, first - SAMPLE_BYTES), first + SAMPLE_BYTES));
+}
+
 function readText(bytes) {
-  // chardet runs two dozen recognisers over every byte, which would take most of an import's time.
   const text = iconv
-    .decode(bytes, isUtf8(bytes) ? 'utf8' : chardet.detect(bytes))
+    .decode(bytes, encodingOf(bytes))
     .replace(/\r\n?/g, '\n')
     .replace(/([,;\t|]) +"/g, '$1"');
   const start = text.slice(0, 100_000);

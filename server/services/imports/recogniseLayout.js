@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { COLUMN_LABELS, DATE_ORDERS, DECIMAL_MARKS } from '#rules/imports/importTerms';
+import { COLUMN_LABELS, DATE_ORDERS, DECIMAL_MARKS, NEEDED_COLUMNS } from '#rules/imports/importTerms';
 import { invalidFields } from '#rules/Refusal';
 import { surveyAmounts } from './amountCells.js';
 import { COLUMN_NAMES, headerKey } from './columnNames.js';
 import { surveyDates } from './dateCells.js';
 
 export const MONEY_ROLES = ['amount', 'fees', 'credit', 'advance', 'advance_fee', 'rebate'];
-const NEEDED_ROLES = ['date', 'amount'];
 const INCLUDES_FEES = /\b(total|due|billed)\b/;
 const TOLL_WORDS = /\b(tag|transponder|plaza|toll|lane)\b/;
 const FUEL_WORDS = /\b(fuel|gallons?|gal|odometer|card|truck stop|diesel)\b/;
@@ -38,7 +37,7 @@ function findColumns(columns, answers, questions) {
   const keys = columns.map(({ name }, index) => (Object.values(at).includes(index) ? null : headerKey(name)));
 
   for (const [role, ranks] of Object.entries(COLUMN_NAMES)) {
-    const isNeeded = NEEDED_ROLES.includes(role);
+    const isNeeded = NEEDED_COLUMNS.includes(role);
     if (role in at || (answers[role] === null && !isNeeded)) continue;
     if (role === 'fees' && INCLUDES_FEES.test(headerKey(columns[at.amount]?.name ?? ''))) continue;
     const best = ranks.find((names) => names.some((name) => keys.includes(name))) ?? [];
