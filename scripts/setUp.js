@@ -4,7 +4,15 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import path from 'node:path';
 import { ROOT, run } from './commands.js';
 
-const WEB_SOURCES = ['package-lock.json', 'rules', 'app/src', 'app/assets', 'app/App.js', 'app/app.json'];
+const WEB_SOURCES = [
+  'package-lock.json',
+  'rules',
+  'app/src',
+  'app/assets',
+  'app/App.js',
+  'app/app.config.js',
+  'app/metro.config.js',
+];
 
 const filesIn = (source) =>
   statSync(source).isDirectory()

@@ -40,13 +40,15 @@ export const timeZone = z.string('Choose a time zone.').refine(isKnownZone, 'Cho
 
 /** A number, or text as people type one, read exactly. `faultOf` returns a message for a value out of range. */
 function typedNumber(message, faultOf, write) {
-  return z.union([z.string().max(40, message), z.number()], message).transform((input, context) => {
-    const decimal = parseDecimal(input);
-    const fault = decimal === null ? message : faultOf(Big(decimal));
-    if (!fault) return write(decimal);
-    context.addIssue(fault);
-    return z.NEVER;
-  });
+  return z
+    .union([z.string().max(40, { error: message, abort: true }), z.number()], message)
+    .transform((input, context) => {
+      const decimal = parseDecimal(input);
+      const fault = decimal === null ? message : faultOf(Big(decimal));
+      if (!fault) return write(decimal);
+      context.addIssue(fault);
+      return z.NEVER;
+    });
 }
 
 export function wholeNumber(min, max) {

@@ -15,12 +15,9 @@ function withinBudget(records, { maxBytes, keepFirst }) {
   return (keepFirst ? records.sort(keepFirst) : records).filter((record) => (bytes += byteSize(record)) <= maxBytes);
 }
 
-function newerOf(cached, record) {
-  if (!cached) return record;
-  if (cached.version > record.version) return cached;
-  // An unchanged record keeps its identity, so that its row is not drawn again.
-  return cached.version === record.version && JSON.stringify(cached) === JSON.stringify(record) ? cached : record;
-}
+/** An unchanged record keeps its identity, so that its row is not drawn again. */
+const sameOr = (cached, record) =>
+  cached && cached.version === record.version && JSON.stringify(cached) === JSON.stringify(record) ? cached : record;
 
 /**
  * Records by collection and id, kept on the device. A reply may be overtaken by a live change, so whoever fetches takes
@@ -58,10 +55,13 @@ export function createRecordCache({ collections, storage, prefix, clock, onChang
     onChange(name);
   }
 
-  function merge(name, incoming, since, into) {
+  /** With `isFullFetch`, only a change since the mark outranks a record: a restored backup brings older versions. */
+  function merge(name, incoming, since, into, isFullFetch) {
     for (const record of incoming) {
       const cached = records[name][record.id];
-      if (cached || !changedSince(record.id, since)) into[record.id] = newerOf(cached, record);
+      const isOvertaken = changedSince(record.id, since);
+      const isStale = cached ? cached.version > record.version && (isOvertaken || !isFullFetch) : isOvertaken;
+      if (!isStale) into[record.id] = sameOr(cached, record);
     }
     return into;
   }
@@ -102,7 +102,7 @@ export function createRecordCache({ collections, storage, prefix, clock, onChang
     replace(name, incoming, { since = tick, fetchedPages } = {}) {
       const overtaken = Object.values(records[name]).filter(({ id }) => changedSince(id, since));
       pages[name] = fetchedPages;
-      commit(name, merge(name, incoming, since, indexById(overtaken)));
+      commit(name, merge(name, incoming, since, indexById(overtaken), true));
     },
 
     close() {

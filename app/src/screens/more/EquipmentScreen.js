@@ -18,8 +18,8 @@ const KINDS = [
 const describe = ({ vin, plate, plate_state }) =>
   [[plate, plate_state].filter(Boolean).join(' · '), vin].filter(Boolean).join('\n');
 
-export default function EquipmentScreen({ navigation }) {
-  const [kind, setKind] = useState('truck');
+export default function EquipmentScreen({ route, navigation }) {
+  const [kind, setKind] = useState(route.params?.kind === 'trailer' ? 'trailer' : 'truck');
   const units = useEquipment(`${kind}s`);
   const canEdit = isAdmin(useMember());
   const icon = kind === 'truck' ? 'truck' : 'truck-trailer';
