@@ -63,7 +63,7 @@ CREATE TABLE companies (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CALL keep_within_company('companies', 'id');
-CREATE POLICY listed_for_backup ON companies FOR SELECT USING (current_setting('app.backup', true) = 'on');
+CREATE POLICY listed_for_upkeep ON companies FOR SELECT USING (current_setting('app.upkeep', true) = 'on');
 
 CREATE TABLE members (
   company_id uuid NOT NULL DEFAULT current_company() REFERENCES companies,

@@ -18,11 +18,6 @@ export const describeTables = (db) =>
     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relname <> 'schema_version'
     ORDER BY relname`);
 
-export async function listCompanyIds(db) {
-  await db.script('SET LOCAL app.backup = on');
-  return (await db.many(sql`SELECT id FROM companies ORDER BY id`)).map(({ id }) => id);
-}
-
 /** Yields a table's rows in batches. Of a table with a `company_filter`, it yields the current company's. */
 export async function* readTable(db, { name, columns, company_filter }) {
   const values = columns.map((column) => `${quoted(column.name)}::text`);

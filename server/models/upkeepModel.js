@@ -1,3 +1,5 @@
+import sql from 'sql-template-tag';
+
 // Autovacuum's own thresholds, and a freeze long before transaction ids could wrap around.
 const DUE_STATEMENTS = `
   SELECT 'VACUUM (PROCESS_TOAST false) ' || relid::regclass AS statement
@@ -22,4 +24,10 @@ export async function checkpointIfDue(database) {
     `SELECT pg_current_wal_lsn() - redo_lsn > ${CHECKPOINT_LOG_BYTES} AS is_due FROM pg_control_checkpoint()`,
   );
   if (is_due) await database.administer('CHECKPOINT');
+}
+
+/** For work that visits each company in turn. No request calls it. */
+export async function listCompanyIds(db) {
+  await db.script('SET LOCAL app.upkeep = on');
+  return (await db.many(sql`SELECT id FROM companies ORDER BY id`)).map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { after, describe, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { CLOSE_AND_RESYNC } from '#rules/protocol';
-import { checkpointIfDue, vacuumBusyTables } from '../models/upkeepModel.js';
+import { maintainEmbedded } from '../services/housekeeping.js';
 import { eventually } from './support/eventually.js';
 import { hire, ownerOperator, tripBody } from './support/fleet.js';
 import { startTestServer } from './support/testServer.js';
@@ -109,8 +109,7 @@ describe('the embedded database', { skip: Boolean(server.env.DATABASE_URL) }, ()
     await database.administer(`
       INSERT INTO attempt_counts SELECT n || repeat('x', 1000), 1, now() FROM generate_series(1, 40000) AS n;
       DELETE FROM attempt_counts`);
-    await vacuumBusyTables(database);
-    await checkpointIfDue(database);
+    await maintainEmbedded(server.services);
     const [state] = await database.administer(`
       SELECT pg_relation_size(relid) AS bytes, analyze_count > 0 AS is_analysed,
         (SELECT pg_current_wal_lsn() - redo_lsn < 32e6 FROM pg_control_checkpoint()) AS is_log_short

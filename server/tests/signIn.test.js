@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import sql from 'sql-template-tag';
 import { readSettings } from '../config/settings.js';
 import { launchServer } from '../launchServer.js';
-import { deleteExpiredRows } from '../models/signInModel.js';
+import { deleteExpired } from '../services/housekeeping.js';
 import { apiClient } from './support/apiClient.js';
 import { freshEmail } from './support/fleet.js';
 import { throwawayEnvironment } from './support/testServer.js';
@@ -159,7 +159,7 @@ test('housekeeping deletes expired codes, sessions and counters, and keeps the r
   const { database } = server.services;
   for (const table of tables) await database.administer(`UPDATE ${table} SET expires_at = now() - interval '1 second'`);
   const tokens = await signIn();
-  await database.transaction(deleteExpiredRows);
+  await deleteExpired(server.services);
   for (const table of tables) {
     const rows = await database.administer(`SELECT DISTINCT expires_at > now() AS is_live FROM ${table}`);
     assert.deepEqual(rows, [{ is_live: true }]);

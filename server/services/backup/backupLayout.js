@@ -14,5 +14,5 @@ export const tablePath = (folder, { name }) => path.join(folder, 'tables', `${na
 /** The folder is inside the data folder, so that it is as private, and files reach it by a link rather than a copy. */
 export async function withScratchFolder(dataDir, work) {
   const folder = await mkdtemp(path.join(dataDir, 'scratch-'));
-  return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
+  return work(folder).finally(() => rm(folder, { recursive: true, force: true, maxRetries: 5 }));
 }
