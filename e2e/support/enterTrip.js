@@ -39,7 +39,7 @@ export async function enterTrip(page, trip = {}) {
   await fillStop(page, 1, { place: 'Chicago, IL', opens: '0800', closes: '0900', ...trip.pickup });
   await fillStop(page, 2, { place: 'St. Louis, MO', opens: '1800', closes: '2300', ...trip.delivery });
   if (rateType) await page.getByRole('radio', { name: rateType }).click();
-  if (extras) await button(page, /detention pay/).click();
+  if (extras) await button(page, 'Extra pay and detention').click();
   const typed = {
     Rate: rate,
     'Line haul': lineHaul,

@@ -51,3 +51,10 @@ export const copiedTripValues = (trip, today) => ({
 /** The fields in which two sets of values differ. */
 export const differingFields = (left, right) =>
   Object.keys(left).filter((field) => JSON.stringify(left[field]) !== JSON.stringify(right[field]));
+
+/** An edit's draft laid over the trip as it is now. Fields that the draft did not touch take their latest values. */
+export function resumeDraft({ base, values }, trip) {
+  const latest = tripValuesOf(trip);
+  const touched = differingFields(values, base);
+  return { id: trip.id, base: { ...latest, ...pick(base, touched) }, values: { ...latest, ...pick(values, touched) } };
+}

@@ -7,23 +7,24 @@ import { tripEditSchema } from '#rules/schemas/tripSchemas';
 import { previewEdit } from '#rules/tripEditing';
 import { readTypedSoFar } from '#rules/tripForm/readTripValues';
 import { differingFields, tripValuesOf } from '#rules/tripForm/tripValues';
-import { client } from '../../store/client';
 import { useCachedRecord, useCollection } from '../../store/recordHooks';
 import { useCompany } from '../../store/sessionHooks';
 import { showDone } from '../../utils/toasts';
 import { useNow } from '../../utils/useNow';
 import { useSchemaForm } from '../../utils/useSchemaForm';
-import Card from '../common/Card';
 import Screen from '../common/Screen';
 import SubmitBar from '../forms/SubmitBar';
+import { saveTripEdit } from '../tripEditor/saveTripEdit';
 import AssignmentWarnings from './AssignmentWarnings';
 import DriverChoices from './DriverChoices';
 import EquipmentFields from './EquipmentFields';
+import MissingTerms from './MissingTerms';
 import NewPay from './NewPay';
 import TripOutline from './TripOutline';
 import { useDriverChoice } from './useDriverChoice';
 
-const FIELDS = ['driver_id', 'truck_id', 'trailer_id', 'rate_type', 'rate', 'line_haul'];
+const PAY_FIELDS = ['rate_type', 'rate', 'line_haul'];
+const FIELDS = ['driver_id', 'truck_id', 'trailer_id', ...PAY_FIELDS];
 
 export default function AssignmentForm({ trip }) {
   const navigation = useNavigation();
@@ -32,9 +33,9 @@ export default function AssignmentForm({ trip }) {
     schema: tripEditSchema,
     defaultValues: base,
     async onSubmit(body) {
-      const changes = { ...pick(body, differingFields(form.getValues(), base)), version: trip.version };
-      const { driver_id } = await client.workspace.save('trips', (api) => api.patch(`/trips/${trip.id}`, changes));
-      showDone(driver_id ? `${trip.reference} is assigned.` : `${trip.reference} waits for a driver.`);
+      const saved = await saveTripEdit(trip, body, form.getValues(), base);
+      if (!saved) return;
+      showDone(saved.driver_id ? `${trip.reference} is assigned.` : `${trip.reference} waits for a driver.`);
       navigation.goBack();
     },
   });
@@ -44,13 +45,20 @@ export default function AssignmentForm({ trip }) {
 
   const [trips, company, now] = [useCollection('trips'), useCompany(), useNow()];
   const warningsFor = useMemo(() => assignmentChecker(trip, trips, company, now), [trip, trips, company, now]);
-  const previewFor = (member) =>
-    previewEdit(trip, { ...readTypedSoFar(values), driver_id: member?.id ?? null }, member?.pay_terms);
+  const tripWith = (member, typed) =>
+    previewEdit(trip, { ...typed, driver_id: member?.id ?? null }, member?.pay_terms).trip;
+
+  // A rate typed for one driver is not meant for the next.
+  function choose(driverId) {
+    if (driverId === values.driver_id) return;
+    PAY_FIELDS.forEach((field) => form.setValue(field, base[field]));
+    chooseDriver(driverId);
+  }
 
   const footer = (
     <>
-      <AssignmentWarnings {...values} warningsFor={warningsFor} />
-      <NewPay form={form} trip={trip} driver={driver} preview={previewFor(driver)} />
+      <AssignmentWarnings truck_id={values.truck_id} trailer_id={values.trailer_id} warningsFor={warningsFor} />
+      <NewPay before={trip} after={tripWith(driver, readTypedSoFar(pick(values, differingFields(values, base))))} />
       <SubmitBar form={form} title={driver ? 'Assign' : 'Save without a driver'} />
     </>
   );
@@ -60,13 +68,12 @@ export default function AssignmentForm({ trip }) {
         chosenId={values.driver_id}
         canUnassign={trip.status === 'planned' && trip.driver_id !== null}
         warningsFor={warningsFor}
-        payOf={(member) => previewFor(member).trip.total_pay}
-        onChoose={chooseDriver}
+        payOf={(member) => tripWith(member).total_pay}
+        underChosen={driver && <MissingTerms form={form} trip={trip} driver={driver} />}
+        onChoose={choose}
       >
-        <Card>
-          <TripOutline trip={trip} />
-          <EquipmentFields form={form} warningsFor={warningsFor} />
-        </Card>
+        <TripOutline trip={trip} />
+        <EquipmentFields form={form} warningsFor={warningsFor} />
       </DriverChoices>
     </Screen>
   );

@@ -14,7 +14,7 @@ import TextBox from '../forms/TextBox';
 const SEARCH_FROM = 9;
 const STANDINGS = [
   { text: 'Free', tone: 'green' },
-  { text: 'Papers', tone: 'red' },
+  { text: 'Papers due', tone: 'red' },
   { text: 'Booked', tone: 'amber' },
 ];
 
@@ -34,7 +34,7 @@ function DriverChoice({ driver, warnings, pay, ...row }) {
 }
 
 /** The company's drivers, free ones first, under `children`. */
-export default function DriverChoices({ chosenId, canUnassign, warningsFor, payOf, onChoose, children }) {
+export default function DriverChoices({ chosenId, canUnassign, warningsFor, payOf, underChosen, onChoose, children }) {
   const drivers = useDrivers();
   const [search, setSearch] = useState('');
   const rows = drivers
@@ -56,13 +56,17 @@ export default function DriverChoices({ chosenId, canUnassign, warningsFor, payO
     <List
       data={rows}
       canRefresh={false}
+      style={tw`bg-white`}
       ListHeaderComponent={header}
       ListEmptyComponent={<BlankSlate icon="account-search-outline" title="No drivers" hint={hint} />}
       ListFooterComponent={
         canUnassign && <OptionRow label="No driver yet" isChosen={chosenId === null} onPress={() => onChoose(null)} />
       }
       renderItem={({ item: { id, ...row } }) => (
-        <DriverChoice {...row} pay={payOf(row.driver)} isChosen={id === chosenId} onPress={() => onChoose(id)} />
+        <View>
+          <DriverChoice {...row} pay={payOf(row.driver)} isChosen={id === chosenId} onPress={() => onChoose(id)} />
+          {id === chosenId && underChosen}
+        </View>
       )}
     />
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatCount } from '#rules/money';
 import { formatInZone } from '#rules/zones';
 import { useNow } from '../../utils/useNow';
@@ -25,7 +26,7 @@ function SetOut({ trip, leaveAt }) {
   );
 }
 
-function Estimate({ trip, plan }) {
+const Estimate = memo(function Estimate({ trip, plan }) {
   const miles = trip.loaded_miles ? '' : ` for about ${formatCount(plan.estimated_miles)} miles`;
   return (
     <>
@@ -40,7 +41,7 @@ function Estimate({ trip, plan }) {
       <Text variant="caption">{`An estimate${miles} within legal hours, not a duty log.`}</Text>
     </>
   );
-}
+});
 
 /** When to leave, each arrival and the days between. `plan` may be null while a trip is being typed. */
 export default function PlanCard({ trip, plan, children }) {

@@ -11,10 +11,10 @@ const CLOCK_LABELS = { drive: 'Driving', shift: 'Shift', cycle: 'Cycle', until_b
 const nameOf = (clock) => `hours_left.${clock}`;
 
 function Plan({ children }) {
-  const { trip, plan } = useTripPreview();
+  const { route, plan } = useTripPreview();
   return (
-    isOpen(trip) && (
-      <PlanCard trip={trip} plan={plan}>
+    isOpen(route) && (
+      <PlanCard trip={route} plan={plan}>
         {children}
       </PlanCard>
     )

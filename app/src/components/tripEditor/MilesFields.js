@@ -21,7 +21,6 @@ function Suggestion({ form, kind }) {
         <Button
           title={`Use ${formatCount(miles)}`}
           label={`Use ${formatCount(miles)} ${kind} miles`}
-          icon="map-marker-distance"
           variant="secondary"
           onPress={() => form.setValue(name, String(miles), { shouldValidate: form.getFieldState(name).invalid })}
           style={tw`px-2`}

@@ -15,10 +15,11 @@ const ZONE_OPTIONS = US_ZONES.map(({ zone, label }) => ({ value: zone, label }))
 
 export const zoneName = (zone) => ZONE_OPTIONS.find(({ value }) => value === zone)?.label ?? zone;
 
-function ZoneChoice({ place, address, zone: { field, fieldState } }) {
+function ZoneChoice({ place, address, canLookUp, zone: { field, fieldState } }) {
   const [isOpen, setIsOpen] = useState(false);
   const foundAs = place.label && place.label !== address.trim() ? `${place.label} · ` : '';
-  const text = place.time_zone ? `${foundAs}${zoneName(place.time_zone)} time` : 'Not a place we know.';
+  const unknown = canLookUp ? 'Not a place we know.' : 'Places have not loaded yet.';
+  const text = place.time_zone ? `${foundAs}${zoneName(place.time_zone)} time` : unknown;
   const color = fieldState.error ? 'red' : place.time_zone ? 'muted' : 'amber';
   return (
     <>
@@ -93,7 +94,7 @@ export default function PlaceField({ form, path, stop, place, recents, gazetteer
           </View>
         )}
         {hasText && (suggestions.length === 0 || zone.fieldState.error || stop.time_zone) && (
-          <ZoneChoice place={place} address={stop.address} zone={zone} />
+          <ZoneChoice place={place} address={stop.address} canLookUp={Boolean(gazetteer)} zone={zone} />
         )}
         {!hasText && suggestions.length === 0 && <Text variant="caption">Places are suggested as you type.</Text>}
       </View>

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { formatDay } from '#rules/days';
+import { day } from '#rules/schemas/fields';
 import { STOP_LABELS } from '#rules/stops';
 import { tw } from '../../styles/theme';
 import IconButton from '../common/IconButton';
@@ -20,9 +21,17 @@ const removalPanel = () => (
 /** A stop's title bar: tap to fold the stop, swipe left to remove it. */
 export default function StopHeader({ stop, number, isOpen, isVisited, onToggle, onMoveUp, onMoveDown, onRemove }) {
   const title = `${number}. ${STOP_LABELS[stop.type]}`;
-  const when = [stop.from_day && formatDay(stop.from_day, 'MMM d'), stop.appt_from].filter(Boolean).join(', ');
+  const when = [day.safeParse(stop.from_day).success && formatDay(stop.from_day, 'EEE MMM d'), stop.appt_from]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <Swipeable enabled={!isVisited} rightThreshold={120} renderRightActions={removalPanel} onSwipeableOpen={onRemove}>
+    <Swipeable
+      useNativeAnimations={Platform.OS !== 'web'}
+      enabled={!isVisited}
+      rightThreshold={120}
+      renderRightActions={removalPanel}
+      onSwipeableOpen={onRemove}
+    >
       <View style={tw`flex-row items-center bg-white py-1 pr-1`}>
         <Touchable
           aria-expanded={isOpen}
@@ -34,11 +43,9 @@ export default function StopHeader({ stop, number, isOpen, isVisited, onToggle, 
             <Text variant="strong" numberOfLines={1}>
               {title}
             </Text>
-            {!isOpen && (
-              <Text variant="caption" numberOfLines={2}>
-                {`${stop.address}\n${when}`}
-              </Text>
-            )}
+            <Text variant="caption" numberOfLines={2}>
+              {isOpen ? when : `${stop.address}\n${when}`}
+            </Text>
           </View>
         </Touchable>
         {onMoveUp && <IconButton icon="arrow-up" color="muted" label={`Move stop ${number} up`} onPress={onMoveUp} />}

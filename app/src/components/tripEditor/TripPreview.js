@@ -8,10 +8,14 @@ import { useCachedRecord } from '../../store/recordHooks';
 import { useCompany } from '../../store/sessionHooks';
 import { useNow } from '../../utils/useNow';
 import { useGazetteer } from './useGazetteer';
+import { usePicked } from './usePicked';
 
 const PreviewContext = createContext(null);
 
-/** `{ trip, faults, plan }` as the editor's values stand. `plan` is null until the first stop has a time. */
+/**
+ * The `trip` as the editor's values stand, the part of it that is its `route`, and that route's `plan`, which is null
+ * until the first stop has a time.
+ */
 export const useTripPreview = () => useContext(PreviewContext);
 
 // Copies, since the form changes its values in place. What is left out can be typed without redrawing the preview.
@@ -29,11 +33,16 @@ export default function TripPreview({ form, saved, children }) {
   const company = useCompany();
   const now = useNow();
 
-  const preview = useMemo(() => {
-    const { trip, faults } = previewEdit(saved, readDraft(values, saved, gazetteer), terms);
-    const canPlan = trip.stops.length > 1 && trip.stops[0].appt_from;
-    return { trip, faults, plan: canPlan ? planTrip(trip, company, now) : null };
-  }, [saved, values, gazetteer, terms, company, now]);
+  const { trip } = useMemo(
+    () => previewEdit(saved, readDraft(values, saved, gazetteer), terms),
+    [saved, values, gazetteer, terms],
+  );
+  const route = usePicked(trip, ['status', 'stops', 'loaded_miles', 'empty_miles', 'hours_left']);
+  const plan = useMemo(
+    () => (route.stops.length > 1 && route.stops[0].appt_from ? planTrip(route, company, now) : null),
+    [route, company, now],
+  );
+  const preview = useMemo(() => ({ trip, route, plan }), [trip, route, plan]);
 
   return <PreviewContext value={preview}>{children}</PreviewContext>;
 }

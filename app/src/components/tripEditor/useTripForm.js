@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import * as z from 'zod';
-import { pick } from '#rules/objects';
 import { loadGazetteer } from '#rules/places/loadGazetteer';
 import { readTripValues } from '#rules/tripForm/readTripValues';
-import { differingFields, tripValuesOf } from '#rules/tripForm/tripValues';
+import { differingFields } from '#rules/tripForm/tripValues';
 import { client } from '../../store/client';
-import { askToConfirm } from '../../utils/askToConfirm';
 import { showDone } from '../../utils/toasts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
-
-const OVERWRITE = {
-  title: 'Someone else changed this trip',
-  message: 'They edited the same part as you. Saving replaces their change with yours.',
-  confirmLabel: 'Save mine',
-  cancelLabel: 'Not yet',
-};
+import { saveTripEdit } from './saveTripEdit';
 
 const schema = z.any().transform(async (values, context) => {
   // Without the table a place is unknown, and the form asks for its zone.
@@ -25,17 +17,6 @@ const schema = z.any().transform(async (values, context) => {
 });
 
 const saveTrip = (request) => client.workspace.save('trips', request);
-
-/** Sends only what was changed here, so that a driver's tap or a colleague's edit in the meantime is no conflict. */
-async function saveEdit(trip, body, values, base) {
-  const fields = differingFields(values, base);
-  const latest = tripValuesOf(trip);
-  const changedByOthers = differingFields(latest, base).filter((field) => fields.includes(field));
-  const isContested = differingFields(values, latest).some((field) => changedByOthers.includes(field));
-  if (isContested && !(await askToConfirm(OVERWRITE))) return null;
-  if (fields.includes('driver_id')) fields.push('hours_left');
-  return saveTrip((api) => api.patch(`/trips/${trip.id}`, { ...pick(body, fields), version: trip.version }));
-}
 
 /**
  * The editor's form, which keeps a draft as it changes. `start` is `{ id, base, values }`: the trip's id, the values
@@ -58,7 +39,7 @@ export function useTripForm({ trip, start, draft: { keep, drop } }) {
     schema,
     defaultValues: start.values,
     async onSubmit(body) {
-      const saved = await (trip ? saveEdit(trip, body, form.getValues(), base) : saveNew(body));
+      const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), base) : saveNew(body));
       if (!saved) return;
       await drop();
       if (trip) navigation.popTo('TripDetail', { id });

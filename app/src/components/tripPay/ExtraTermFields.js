@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { DEFAULT_FREE_MINUTES } from '#rules/detention';
 import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
 
@@ -6,7 +7,12 @@ const EXTRA_TERMS = {
   empty_rate: { label: 'Empty pay', hint: '$ an empty mile' },
   surcharge_rate: { label: 'Fuel surcharge', hint: '$ a loaded mile' },
   detention_rate: { label: 'Detention', hint: '$ an hour' },
-  detention_free_minutes: { label: 'Free time', hint: 'Minutes before detention', inputMode: 'numeric', unset: 120 },
+  detention_free_minutes: {
+    label: 'Free time',
+    hint: 'Minutes before detention',
+    inputMode: 'numeric',
+    unset: DEFAULT_FREE_MINUTES,
+  },
   stop_rate: { label: 'Stop pay', hint: '$ a pickup or delivery beyond the first two' },
 };
 

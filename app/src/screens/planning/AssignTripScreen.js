@@ -1,14 +1,4 @@
 import AssignmentForm from '../../components/assignment/AssignmentForm';
-import Pending from '../../components/common/Pending';
-import Screen from '../../components/common/Screen';
-import { useRecord } from '../../store/recordHooks';
+import { withRouteTrip } from '../../components/trips/withRouteTrip';
 
-export default function AssignTripScreen({ route }) {
-  const { data: trip, error, refetch } = useRecord('trips', route.params.id);
-  if (trip) return <AssignmentForm trip={trip} />;
-  return (
-    <Screen title="Assign trip">
-      <Pending error={error} refetch={refetch} />
-    </Screen>
-  );
-}
+export default withRouteTrip(AssignmentForm);

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { usualEquipment } from '#rules/assignment';
 import { dayOf } from '#rules/days';
-import { copiedTripValues, newTripValues, tripValuesOf } from '#rules/tripForm/tripValues';
-import Pending from '../../components/common/Pending';
-import Screen from '../../components/common/Screen';
+import { copiedTripValues, newTripValues, resumeDraft, tripValuesOf } from '#rules/tripForm/tripValues';
+import PendingScreen from '../../components/common/PendingScreen';
 import TripForm from '../../components/tripEditor/TripForm';
 import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
 import { platform } from '../../services/platform';
@@ -31,9 +30,11 @@ function Editor({ trip, original, draft }) {
     return { id: trip?.id ?? platform.newId(), base, values: base };
   }
 
-  // A new trip's draft is stale if its save arrived although the reply did not.
-  const isDraftUseful = draft.stored && (trip || !trips.some(({ id }) => id === draft.stored.id));
-  const [start, setStart] = useState(() => (isDraftUseful ? draft.stored : freshStart()));
+  const [start, setStart] = useState(() => {
+    if (trip && draft.stored) return resumeDraft(draft.stored, trip);
+    // A new trip's draft is stale if its save arrived although the reply did not.
+    return draft.stored && !trips.some(({ id }) => id === draft.stored.id) ? draft.stored : freshStart();
+  });
 
   async function startOver() {
     if (!(await askToConfirm(START_OVER))) return;
@@ -42,7 +43,13 @@ function Editor({ trip, original, draft }) {
   }
 
   return (
-    <TripForm key={String(start === draft.stored)} trip={trip} start={start} draft={draft} onStartOver={startOver} />
+    <TripForm
+      key={String(start.values === start.base)}
+      trip={trip}
+      start={start}
+      draft={draft}
+      onStartOver={startOver}
+    />
   );
 }
 
@@ -55,11 +62,7 @@ export default function TripEditorScreen({ route }) {
   const hasMembers = useMembers().length > 0;
 
   if (!draft.isLoaded || !hasMembers || ((id || copyOf) && !source)) {
-    return (
-      <Screen title={id ? 'Edit trip' : 'New trip'}>
-        <Pending error={error} refetch={refetch} />
-      </Screen>
-    );
+    return <PendingScreen title={id ? 'Edit trip' : 'New trip'} error={error} refetch={refetch} />;
   }
   return <Editor key={name} trip={id ? source : undefined} original={source} draft={draft} />;
 }
