@@ -1,0 +1,46 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { dayOf } from '#rules/days';
+import { lastCompletePayWeek, payWeekOf } from '#rules/payWeek';
+import { useCompany } from '../../store/sessionHooks';
+import { tw } from '../../styles/theme';
+import { useNow } from '../../utils/useNow';
+import Chips from '../common/Chips';
+import DateBox from '../forms/DateBox';
+import Field from '../forms/Field';
+
+export function usePayWeeks() {
+  const { pay_week_starts_on = 1 } = useCompany();
+  const today = dayOf(new Date(useNow()));
+  return { lastWeek: lastCompletePayWeek(today, pay_week_starts_on), thisWeek: payWeekOf(today, pay_week_starts_on) };
+}
+
+/** A form's `period_start` and `period_end`, with the two usual weeks a tap away. */
+export default function PeriodFields({ form, fault }) {
+  const { lastWeek, thisWeek } = usePayWeeks();
+  const [start, end] = useWatch({ control: form.control, name: ['period_start', 'period_end'] });
+  const options = [
+    { value: 'last', label: 'Last week', week: lastWeek },
+    { value: 'this', label: 'This week', week: thisWeek },
+  ];
+  const chosen = options.find(({ week }) => week.period_start === start && week.period_end === end);
+
+  function choose(value) {
+    const { week } = options.find((option) => option.value === value);
+    for (const [name, day] of Object.entries(week))
+      form.setValue(name, day, { shouldDirty: true, shouldValidate: true });
+  }
+
+  const dateField = (name, label) => (
+    <Field form={form} name={name} as={DateBox} label={label} error={fault?.[name]} style={tw`min-w-38 flex-1`} />
+  );
+  return (
+    <View>
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        {dateField('period_start', 'From')}
+        {dateField('period_end', 'To')}
+      </View>
+      <Chips label="Pay week" options={options} value={chosen?.value} onChange={choose} />
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { indexById, pick } from '#rules/objects';
+import { newSettlementSchema, settlementEditSchema } from '#rules/schemas/settlementSchemas';
+import { settlementSheet } from '#rules/settlementSheet';
+import { client } from '../../../store/client';
+import { useServerData } from '../../../store/serverHooks';
+import { useNewId } from '../../../utils/useNewId';
+import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { periodFaults } from '../periodFaults';
+import { usePayWeeks } from '../PeriodFields';
+
+const HEADING = ['driver_id', 'period_start', 'period_end'];
+const TOPICS = ['ledger', 'settlement', 'trip', 'document'];
+
+/** The editor's form, with the `sheet` of lines and totals that it comes to. Without a `settlement` it drafts one. */
+export function useSettlementEditor(settlement, driverId) {
+  const navigation = useNavigation();
+  const newId = useNewId();
+  const { lastWeek } = usePayWeeks();
+  const [seenVersion, setSeenVersion] = useState(settlement?.version);
+  const isNew = !settlement;
+
+  const form = useSchemaForm({
+    schema: isNew ? newSettlementSchema : settlementEditSchema,
+    defaultValues: {
+      ...(isNew ? { driver_id: driverId ?? null, ...lastWeek } : pick(settlement, HEADING)),
+      note: '',
+      ticks: {},
+      typed: [],
+    },
+    onSubmit: save,
+  });
+  const [driver_id, period_start, period_end, ticks, typed] = useWatch({
+    control: form.control,
+    name: [...HEADING, 'ticks', 'typed'],
+  });
+  const periodFault = periodFaults({ period_start, period_end });
+  const isAskable = Boolean(driver_id) && !periodFault;
+  const candidates = useServerData(isAskable ? '/settlements/candidates' : null, {
+    params: { driver_id, period_start, period_end, settlement_id: settlement?.id },
+    topics: TOPICS,
+    gcTime: 0,
+  });
+  const sheet = useMemo(
+    () => candidates.data && settlementSheet(candidates.data, { ticks, typed, isNew }),
+    [candidates.data, ticks, typed, isNew],
+  );
+
+  async function save(values) {
+    if (!sheet) throw candidates.error ?? new Error('The lines are still loading. Try again in a moment.');
+    if (sheet.fault) throw new Error(sheet.fault);
+    const body = { ...values, ...sheet.lines };
+    if (isNew) {
+      await client.workspace.save('settlements', (api) => api.post('/settlements', { ...body, id: newId }));
+      navigation.replace('SettlementDetail', { id: newId });
+    } else {
+      const edit = { ...body, version: seenVersion };
+      await client.workspace.save('settlements', (api) => api.patch(`/settlements/${settlement.id}`, edit));
+      navigation.goBack();
+    }
+  }
+
+  const change = (name, value) => form.setValue(name, value, { shouldDirty: true });
+  const tick = (lines, isTicked) =>
+    change('ticks', { ...ticks, ...Object.fromEntries(lines.map(({ id }) => [id, isTicked])) });
+
+  return {
+    form,
+    periodFault,
+    isAskable,
+    candidates,
+    sheet,
+    tick,
+    putLine(line) {
+      change('typed', Object.values({ ...indexById(typed), [line.id]: line }));
+      tick([line], true);
+    },
+    isOvertaken: settlement?.version !== seenVersion && !form.formState.isSubmitting,
+    catchUp() {
+      setSeenVersion(settlement.version);
+      form.clearErrors();
+    },
+  };
+}

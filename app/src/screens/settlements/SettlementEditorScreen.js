@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import BlankSlate from '../../components/common/BlankSlate';
+import Card from '../../components/common/Card';
+import Notice from '../../components/common/Notice';
+import Pending from '../../components/common/Pending';
+import PendingScreen from '../../components/common/PendingScreen';
+import Field from '../../components/forms/Field';
+import FormScreen from '../../components/forms/FormScreen';
+import Select from '../../components/forms/Select';
+import DisputeCard from '../../components/settlements/detail/DisputeCard';
+import ItemTicks from '../../components/settlements/editor/ItemTicks';
+import LineSheet from '../../components/settlements/editor/LineSheet';
+import NotOfferedCard from '../../components/settlements/editor/NotOfferedCard';
+import TripTicks from '../../components/settlements/editor/TripTicks';
+import { useSettlementEditor } from '../../components/settlements/editor/useSettlementEditor';
+import FlagNotice from '../../components/settlements/FlagNotice';
+import PeriodFields from '../../components/settlements/PeriodFields';
+import TotalsLine from '../../components/settlements/TotalsLine';
+import { usePayeeOptions } from '../../components/settlements/usePayeeOptions';
+import { platform } from '../../services/platform';
+import { useRecord } from '../../store/recordHooks';
+import { useHasSynced } from '../../store/sessionHooks';
+import { tw } from '../../styles/theme';
+
+const OVERTAKEN = 'Someone changed this settlement while you had it open. Check its lines before you save.';
+
+function Lines({ editor: { isAskable, candidates, sheet, tick }, disputedIds = [], onEdit }) {
+  if (!isAskable) {
+    const hint = 'Their delivered trips and waiting items are filled in for you.';
+    return <BlankSlate icon="account-cash-outline" title="Choose a driver and a period" hint={hint} />;
+  }
+  if (!sheet) return <Pending error={candidates.error} refetch={candidates.refetch} />;
+  return (
+    <>
+      <TripTicks trips={sheet.trips} disputedIds={disputedIds} onTick={tick} />
+      <ItemTicks items={sheet.items} disputedIds={disputedIds} onTick={tick} onEdit={onEdit} />
+      {sheet.fault && <Notice tone="red" text={sheet.fault} />}
+      <FlagNotice flags={sheet.flags} />
+      <NotOfferedCard trips={candidates.data.not_offered} />
+    </>
+  );
+}
+
+function Editor({ settlement, driverId }) {
+  const payees = usePayeeOptions();
+  const editor = useSettlementEditor(settlement, driverId ?? (payees.length === 1 ? payees[0].value : null));
+  const { form, sheet } = editor;
+  const [lineSheet, setLineSheet] = useState(null);
+  // A new line that was closed unfinished opens again as it was left.
+  const isUnfinished = lineSheet && !sheet?.items.some(({ id }) => id === lineSheet.line.id);
+  const openLine = (line = isUnfinished ? lineSheet.line : { id: platform.newId() }) =>
+    setLineSheet({ line, visible: true });
+  const isRevision = Boolean(settlement) && settlement.status !== 'draft';
+  const summary = (
+    <>
+      {editor.isOvertaken && <Notice tone="amber" text={OVERTAKEN} action={{ title: 'OK', onPress: editor.catchUp }} />}
+      {sheet && <TotalsLine totals={sheet.totals} />}
+    </>
+  );
+  return (
+    <FormScreen
+      form={form}
+      title={settlement ? `Edit settlement ${settlement.number}` : 'New settlement'}
+      subtitle={settlement?.driver_name}
+      summary={summary}
+      submitTitle={isRevision ? 'Save and issue again' : 'Save draft'}
+    >
+      {settlement && <DisputeCard settlement={settlement} />}
+      <Card style={tw`pb-2`}>
+        {!settlement && <Field form={form} name="driver_id" as={Select} label="Driver" options={payees} />}
+        <PeriodFields form={form} fault={editor.periodFault} />
+      </Card>
+      <Lines editor={editor} disputedIds={settlement?.disputed_line_ids} onEdit={openLine} />
+      {isRevision && (
+        <Card>
+          <Field
+            form={form}
+            name="note"
+            label="Note to the driver"
+            hint="They see this with what changed. To mend a trip’s miles: untick it, save, correct it, then tick it again."
+            multiline
+          />
+        </Card>
+      )}
+      {lineSheet && (
+        <LineSheet
+          key={lineSheet.line.id}
+          {...lineSheet}
+          onSave={editor.putLine}
+          onClose={() => setLineSheet({ ...lineSheet, visible: false })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function SettlementEditorScreen({ route }) {
+  const { id, driverId } = route.params ?? {};
+  const { data, ...pending } = useRecord('settlements', id);
+  const hasSynced = useHasSynced();
+  if (id ? data : hasSynced) return <Editor settlement={data} driverId={driverId} />;
+  return <PendingScreen title="Settlement" {...pending} />;
+}

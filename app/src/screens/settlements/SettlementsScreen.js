@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { isDriver, isOffice } from '#rules/roles';
+import BlankSlate from '../../components/common/BlankSlate';
+import FloatingButton from '../../components/common/FloatingButton';
+import List from '../../components/common/List';
+import Pending from '../../components/common/Pending';
+import Screen from '../../components/common/Screen';
+import OfficeShortcuts from '../../components/settlements/list/OfficeShortcuts';
+import SettlementFilters from '../../components/settlements/list/SettlementFilters';
+import SettlementRow from '../../components/settlements/list/SettlementRow';
+import UnpaidBanner from '../../components/settlements/list/UnpaidBanner';
+import WeeklyNetCard from '../../components/settlements/list/WeeklyNetCard';
+import { useDrivers } from '../../store/recordHooks';
+import { useMember } from '../../store/sessionHooks';
+import { useSettlements } from '../../store/settlementHooks';
+import { tw } from '../../styles/theme';
+import { useIsWide } from '../../utils/useIsWide';
+
+function NoSettlements({ filters, onClear, isForOffice }) {
+  if (filters.status || filters.driver_id) {
+    const action = { title: 'Show all', variant: 'secondary', onPress: onClear };
+    return <BlankSlate icon="filter-off-outline" title="No settlements match" action={action} />;
+  }
+  const hint = isForOffice
+    ? 'Once a trip is delivered, start a settlement, or draft everyone’s with a pay run.'
+    : 'When the office issues your pay, you can check every line of it here.';
+  return <BlankSlate icon="wallet-outline" title="No settlements yet" hint={hint} />;
+}
+
+export default function SettlementsScreen({ navigation }) {
+  const member = useMember();
+  const isWide = useIsWide();
+  const [filters, setFilters] = useState({});
+  const { settlements, hasMore, isKnown, loadMore, error, refetch } = useSettlements(filters);
+  const isForOffice = isOffice(member);
+  const isFleet = useDrivers().length > 1 && isForOffice;
+  const payeeId = filters.driver_id ?? (isDriver(member) && !isFleet ? member.id : undefined);
+
+  const header = (
+    <View style={tw`gap-3`}>
+      {isForOffice && <OfficeShortcuts />}
+      {payeeId && <UnpaidBanner driverId={payeeId} />}
+      <WeeklyNetCard driverId={filters.driver_id} />
+      <SettlementFilters filters={filters} onChange={setFilters} isForOffice={isForOffice} />
+    </View>
+  );
+  const empty = isKnown ? (
+    <NoSettlements filters={filters} onClear={() => setFilters({})} isForOffice={isForOffice} />
+  ) : (
+    <Pending error={error} refetch={refetch} />
+  );
+
+  return (
+    <Screen title="Settlements">
+      <List
+        data={settlements}
+        renderItem={({ item }) => <SettlementRow settlement={item} hasDriver={isForOffice} isWide={isWide} />}
+        onEndReached={loadMore}
+        hasFloatingButton={isForOffice}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={hasMore ? <Pending /> : null}
+      />
+      {isForOffice && (
+        <FloatingButton
+          icon="plus"
+          title="New settlement"
+          onPress={() => navigation.navigate('SettlementEditor', { driverId: filters.driver_id })}
+        />
+      )}
+    </Screen>
+  );
+}
