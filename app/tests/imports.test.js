@@ -8,8 +8,6 @@ import { navigationRef } from '../src/navigation/navigationRef';
 import { client } from '../src/store/client';
 import { see, signOut, startAsOwnerOperator, tap } from './support/phone';
 
-afterEach(signOut);
-
 test('a phone imports a picked file, and shares the statement that charges it', async () => {
   const file = new File(Paths.cache, 'fuel.csv');
   file.write('Date,Driver,Item,Amount\n2026-11-02,PAT OBRIEN,ULSD,342.54');
@@ -31,4 +29,5 @@ test('a phone imports a picked file, and shares the statement that charges it', 
   const [uri, { mimeType }] = await act(() => shared);
   expect(uri).toMatch(/Settlement 1 Pat O.Brien 2026-11-08\.pdf$/);
   expect([mimeType, readFileSync(uri, 'latin1').slice(0, 5)]).toEqual(['application/pdf', '%PDF-']);
+  await signOut();
 });

@@ -8,7 +8,7 @@ import Touchable from '../common/Touchable';
 import Labelled from '../forms/Labelled';
 
 /** Any number of the imported `kinds`. */
-export default function KindToggles({ label, hint, kinds = IMPORT_KINDS, value, onChange, disabled }) {
+export default function KindToggles({ label, hint, kinds = IMPORT_KINDS, value, onChange }) {
   const toggle = (kind) => onChange(kinds.filter((each) => (each === kind) !== value.includes(each)));
   return (
     <Labelled label={label} hint={hint}>
@@ -21,7 +21,6 @@ export default function KindToggles({ label, hint, kinds = IMPORT_KINDS, value, 
               role="checkbox"
               aria-checked={isOn}
               label={KIND_LABELS[kind]}
-              disabled={disabled}
               onPress={() => toggle(kind)}
               style={tw`min-h-12 min-w-12 flex-row items-center gap-1`}
             >
