@@ -19,7 +19,7 @@ const dueDate = ({ every, starts_on }, index) =>
   every === 'week' ? shiftDay(starts_on, 7 * index) : dayOf(addMonths(parseISO(starts_on), index));
 
 /** The `{ date, amount }` that a rule yields next, or null once it has ended or reached its cap. */
-export function nextInstalment(rule) {
+export function nextInstallment(rule) {
   const date = dueDate(rule, rule.yielded_count);
   if (rule.ends_on && date > rule.ends_on) return null;
   const room = rule.cap && subtractMoney(rule.cap, rule.yielded_total);
@@ -27,21 +27,21 @@ export function nextInstalment(rule) {
   return isPositive(room) ? { date, amount: isNegative(rule.amount) ? negateMoney(room) : room } : null;
 }
 
-/** The instalments that fall due up to a day and have not been yielded, and the rule once they have. */
-export function dueInstalments(rule, until) {
-  const instalments = [];
+/** The installments that fall due up to a day and have not been yielded, and the rule once they have. */
+export function dueInstallments(rule, until) {
+  const installments = [];
   let after = rule;
-  for (let next = nextInstalment(after); next && next.date <= until; next = nextInstalment(after)) {
-    instalments.push(next);
+  for (let next = nextInstallment(after); next && next.date <= until; next = nextInstallment(after)) {
+    installments.push(next);
     const yielded_total = sumMoney([after.yielded_total, absoluteMoney(next.amount)]);
     after = { ...after, yielded_count: after.yielded_count + 1, yielded_total };
   }
-  return { instalments, rule: after };
+  return { installments, rule: after };
 }
 
 /** "Weekly · next Nov 9 · $400.00 of $500.00". */
 export function describeRecurring(rule) {
-  const next = nextInstalment(rule);
+  const next = nextInstallment(rule);
   const progress = rule.cap ? [`${formatMoney(rule.yielded_total)} of ${formatMoney(rule.cap)}`] : [];
   return [FREQUENCY_LABELS[rule.every], next ? `next ${formatDay(next.date, 'MMM d')}` : 'ended', ...progress].join(
     ' · ',

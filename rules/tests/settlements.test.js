@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { itemDetail } from '../items.js';
 import { formatPeriod, lastCompletePayWeek } from '../payWeek.js';
-import { dueInstalments } from '../recurring.js';
+import { dueInstallments } from '../recurring.js';
 import { chartSegments, settlementBreakdown } from '../settlementBreakdown.js';
 import { BLANK_ITEM, chooseLines } from '../settlementDraft.js';
 import { detentionDoubt, tripFlags } from '../settlementFlags.js';
@@ -113,9 +113,9 @@ test("the last complete pay week follows the company's first weekday", () => {
 
 test('a monthly item from the 31st falls on the last day of short months, and returns to the 31st', () => {
   const rule = { every: 'month', starts_on: '2028-01-31', amount: '-5.00', yielded_count: 0, yielded_total: '0' };
-  const { instalments } = dueInstalments(rule, '2028-04-29');
+  const { installments } = dueInstallments(rule, '2028-04-29');
   assert.deepEqual(
-    instalments.map(({ date }) => date),
+    installments.map(({ date }) => date),
     ['2028-01-31', '2028-02-29', '2028-03-31'],
   );
 });

@@ -4,7 +4,7 @@ import { memberSeenBy } from '#rules/visibility';
 import { lockCompany } from '../models/companyModel.js';
 import { withdrawInvitesBy } from '../models/inviteModel.js';
 import { hasOtherMemberInRole } from '../models/memberModel.js';
-import { endRecurringOf, withdrawInstalmentsPastEnd } from '../models/recurringModel.js';
+import { endRecurringOf, withdrawInstallmentsPastEnd } from '../models/recurringModel.js';
 import { findRow, listRows, updateRow } from '../models/rowModel.js';
 import { changedFields, ensure, ensureVersion, found } from '../utils/guards.js';
 import { mapPage } from '../utils/paging.js';
@@ -51,7 +51,7 @@ export async function removeMember({ db, params, now }) {
   if (!target.active) return target;
   await changeAccess(db, target, []);
   await endRecurringOf(db, target.id, dayOf(now));
-  await withdrawInstalmentsPastEnd(db, target.id);
+  await withdrawInstallmentsPastEnd(db, target.id);
   db.publish('ledger', target.id);
   return saveMember(db, target.id, { active: false });
 }

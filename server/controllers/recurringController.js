@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '#rules/days';
 import { LIMITS } from '#rules/limits';
-import { dueInstalments } from '#rules/recurring';
+import { dueInstallments } from '#rules/recurring';
 import { invalidFields } from '#rules/Refusal';
 import { recurringFaults } from '#rules/schemas/itemSchemas';
-import { deleteRecurring, listRecurring, withdrawInstalmentsPastEnd } from '../models/recurringModel.js';
+import { deleteRecurring, listRecurring, withdrawInstallmentsPastEnd } from '../models/recurringModel.js';
 import { findRow, insertRow, updateRow } from '../models/rowModel.js';
 import { payeeOf } from '../services/settlements/itemChecks.js';
 import { takingTurns } from '../services/settlements/takingTurns.js';
@@ -17,8 +17,8 @@ export const showRecurring = ({ db, member, query }) =>
 function checkRule(rule, now) {
   const faults = recurringFaults(rule);
   if (faults) throw invalidFields(faults);
-  if (dueInstalments(rule, dayOf(now)).instalments.length > LIMITS.linesPerSettlement / 2) {
-    throw invalidFields({ starts_on: 'Check the year: too many instalments would be due at once.' });
+  if (dueInstallments(rule, dayOf(now)).installments.length > LIMITS.linesPerSettlement / 2) {
+    throw invalidFields({ starts_on: 'Check the year: too many installments would be due at once.' });
   }
 }
 
@@ -31,14 +31,14 @@ export const createRecurring = takingTurns(async ({ db, body, now }) => {
   return (await insertRow(db, 'recurring_items', rule)) ?? findRow(db, 'recurring_items', rule.id);
 });
 
-/** Instalments that the rule has yielded keep their amounts. */
+/** Installments that the rule has yielded keep their amounts. */
 export const changeRecurring = takingTurns(async ({ db, params, now, body: { version, ...changes } }) => {
   const before = found(await findRow(db, 'recurring_items', params.id));
   if (changedFields(before, changes).length === 0) return before;
   ensureVersion(before, version);
   checkRule({ ...before, ...changes }, now);
   const rule = await updateRow(db, 'recurring_items', before.id, changes);
-  await withdrawInstalmentsPastEnd(db, before.driver_id);
+  await withdrawInstallmentsPastEnd(db, before.driver_id);
   db.publish('ledger', before.driver_id);
   return rule;
 });

@@ -30,7 +30,7 @@ export const endRecurringOf = (db, driverId, day) =>
     WHERE company_id = current_company() AND driver_id = ${driverId} AND (ends_on IS NULL OR ends_on > ${day})`);
 
 /** A draft for a later period may have made a rule yield beyond what is now its end. */
-export const withdrawInstalmentsPastEnd = (db, driverId) =>
+export const withdrawInstallmentsPastEnd = (db, driverId) =>
   db.many(sql`
     DELETE FROM items USING recurring_items AS rule
     WHERE items.company_id = current_company() AND items.driver_id = ${driverId} AND items.settlement_id IS NULL

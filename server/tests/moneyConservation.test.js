@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import Papa from 'papaparse';
 import { shiftDay } from '#rules/days';
 import { settlementBreakdown } from '#rules/settlementBreakdown';
 import { deliveredTrip, smallFleet } from './support/fleet.js';
@@ -117,6 +118,10 @@ async function liveMonth(steps) {
   const paid = sum((await accountedFor(admin)).settlements, 'amount_due');
   assert.equal(paid - sum(balances, 'carried'), earnedLessCharged() - 50_000);
   assert.equal(sum(balances, 'escrow'), 50_000);
+
+  const exported = await admin.request('GET', '/statements.csv?from=2026-11-01&to=2026-12-31&by=line');
+  const lines = Papa.parse(await exported.text(), { header: true, skipEmptyLines: true }).data;
+  assert.equal(sum(lines, 'Amount'), sum((await admin.get('/settlements?limit=200')).items, 'net'));
 }
 
 test('in random months, nothing is settled twice, and paid + waiting = earned − charged', () =>

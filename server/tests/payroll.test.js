@@ -104,8 +104,10 @@ test('removing a driver ends their recurring items, and they can still get their
   const starts_on = shiftDay(dayOf(new Date()), -3);
   const period = { period_start: starts_on, period_end: shiftDay(starts_on, 30) };
   await addRecurring(admin, driver, 'escrow', '-50', { starts_on });
-  await admin.delete(`/settlements/${(await draftFor(admin, driver, period)).id}`);
+  const early = await draftFor(admin, driver, period);
+  await admin.patch(`/settlements/${early.id}`, { item_ids: [early.items.at(-1).id] });
   await admin.delete(`/members/${driver.member.id}`);
+  await admin.delete(`/settlements/${early.id}`);
   const deposit = await approved(admin, driver, { ...period, items: [{ kind: 'bonus', amount: '50' }] });
   assert.deepEqual([deposit.deductions, deposit.escrow_balance], ['50.00', '50.00']);
 

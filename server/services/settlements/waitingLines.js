@@ -1,6 +1,6 @@
 import { LIMITS } from '#rules/limits';
 import { groupBy, pick } from '#rules/objects';
-import { dueInstalments } from '#rules/recurring';
+import { dueInstallments } from '#rules/recurring';
 import { BLANK_ITEM } from '#rules/settlementDraft';
 import { findWaitingItems, insertWaitingItems } from '../../models/itemModel.js';
 import { findRecurringOf, saveYields } from '../../models/recurringModel.js';
@@ -10,17 +10,17 @@ import { ensure } from '../../utils/guards.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
 
-/** What these drivers' recurring items would yield up to a day. An instalment's id is known before it is stored. */
+/** What these drivers' recurring items would yield up to a day. An installment's id is known before it is stored. */
 export async function previewRecurring(db, drivers, until) {
   const due = { items: [], rules: [] };
   for (const stored of await findRecurringOf(db, idsOf(drivers))) {
-    const { instalments, rule } = dueInstalments(stored, until);
-    if (instalments.length === 0) continue;
+    const { installments, rule } = dueInstallments(stored, until);
+    if (installments.length === 0) continue;
     const name = drivers.find(({ id }) => id === rule.driver_id).full_name;
-    ensure(instalments.length <= LIMITS.linesPerSettlement, 'too_many_lines', { name });
+    ensure(installments.length <= LIMITS.linesPerSettlement, 'too_many_lines', { name });
     const shared = { ...BLANK_ITEM, ...pick(rule, ['driver_id', 'kind', 'memo']), recurring_id: rule.id };
     due.items.push(
-      ...instalments.map((each) => ({ ...shared, ...each, id: derivedId(rule.id, each.date), source: 'recurring' })),
+      ...installments.map((each) => ({ ...shared, ...each, id: derivedId(rule.id, each.date), source: 'recurring' })),
     );
     due.rules.push(rule);
   }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney } from '#rules/money';
 import Card from '../common/Card';
 import Row from '../common/Row';
-import Text from '../common/Text';
 import { KIND_ICONS } from '../items/kindIcons';
+import MoneyRow from '../items/MoneyRow';
 
 export const BALANCES = {
   escrow: { title: 'Escrow', detail: 'Held for the driver', icon: KIND_ICONS.escrow },
@@ -16,11 +15,12 @@ export default function BalancesCard({ balances }) {
   return (
     <Card title="Balances" isFlush>
       {Object.entries(BALANCES).map(([balance, row]) => (
-        <Row
+        <MoneyRow
           key={balance}
           {...row}
           tone="blue"
-          trailing={<Text variant="label">{formatMoney(balances[balance])}</Text>}
+          amount={balances[balance]}
+          color="ink"
           onPress={() => navigation.navigate('Movements', { id, balance })}
         />
       ))}

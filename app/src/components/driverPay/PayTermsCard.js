@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney, formatPercent, formatRate } from '#rules/money';
-import { EXTRA_LABELS } from '#rules/tripPay';
+import { formatRate } from '#rules/money';
+import { describeTerms, EXTRA_LABELS } from '#rules/tripPay';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
 import ValueLine from '../common/ValueLine';
-
-const BASE_PAY = {
-  flat: (rate) => `${formatMoney(rate)} a trip`,
-  per_mile: (rate) => `${formatRate(rate)} a loaded mile`,
-  percent: (rate) => `${formatPercent(rate)} of line haul`,
-};
 
 const EXTRAS = [
   { field: 'empty_rate', label: EXTRA_LABELS.empty_miles, unit: 'a mile' },
@@ -28,7 +22,7 @@ export default function PayTermsCard({ driverId, terms, canEdit }) {
       aside={canEdit && <Button variant="link" title="Edit" label="Edit pay terms" onPress={edit} />}
     >
       {terms ? (
-        <ValueLine label="Base pay" value={BASE_PAY[terms.rate_type](terms.rate)} />
+        <ValueLine label="Base pay" value={describeTerms(terms)} />
       ) : (
         <Text variant="small" color="muted">
           None set, so the rate is entered on each trip.

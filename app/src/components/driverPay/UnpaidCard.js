@@ -12,10 +12,7 @@ export default function UnpaidCard({ unpaid: { total, trip_count, trips, credits
   ];
   return (
     <Card>
-      <MoneySummary
-        label={isNegative(total) ? 'Deductions exceed earnings so far' : 'Earned, not yet paid'}
-        amount={total}
-      />
+      <MoneySummary label={isNegative(total) ? 'Behind so far' : 'Earned, not yet paid'} amount={total} />
       {lines
         .filter(({ amount }) => amount !== '0.00')
         .map(({ amount, ...line }) => (

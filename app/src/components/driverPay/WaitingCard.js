@@ -5,9 +5,9 @@ import { useServerList } from '../../store/serverHooks';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Row from '../common/Row';
-import Amount from '../items/Amount';
 import CardNote from '../items/CardNote';
 import ItemRows from '../items/ItemRows';
+import MoneyRow from '../items/MoneyRow';
 
 const TRIPS_PER_PAGE = 8;
 
@@ -19,12 +19,12 @@ export default function WaitingCard({ driverId, canAdd }) {
   return (
     <Card title="Waiting for a settlement" isFlush>
       {trips.items?.map((trip) => (
-        <Row
+        <MoneyRow
           key={trip.id}
           icon="truck"
           title={trip.reference}
           detail={`Delivered ${formatDay(trip.delivered_on, 'MMM d')}`}
-          trailing={<Amount amount={trip.total_pay} />}
+          amount={trip.total_pay}
           onPress={() => navigation.navigate('TripDetail', { id: trip.id })}
         />
       ))}

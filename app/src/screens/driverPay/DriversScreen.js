@@ -5,9 +5,8 @@ import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
 import List from '../../components/common/List';
 import Pending from '../../components/common/Pending';
-import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import Amount from '../../components/items/Amount';
+import MoneyRow from '../../components/items/MoneyRow';
 import { BALANCE_TOPICS } from '../../store/ledgerHooks';
 import { useServerList } from '../../store/serverHooks';
 
@@ -26,11 +25,11 @@ export default function DriversScreen({ navigation }) {
   const drivers = useServerList('/balances', { params: { limit: LIMITS.recordsPerPage }, topics: BALANCE_TOPICS });
   const renderDriver = ({ item }) => (
     <Card isFlush>
-      <Row
+      <MoneyRow
         leading={<Avatar name={item.full_name} />}
         title={item.full_name}
         detail={describeStanding(item)}
-        trailing={<Amount amount={item.unpaid.total} />}
+        amount={item.unpaid.total}
         onPress={() => navigation.navigate('DriverPay', { id: item.id })}
         isLast
       />

@@ -4,10 +4,9 @@ import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
 import List from '../../components/common/List';
 import Pending from '../../components/common/Pending';
-import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import Text from '../../components/common/Text';
 import { BALANCES } from '../../components/driverPay/BalancesCard';
+import MoneyRow from '../../components/items/MoneyRow';
 import { useMemberName } from '../../store/recordHooks';
 import { useServerList } from '../../store/serverHooks';
 
@@ -17,12 +16,13 @@ export default function MovementsScreen({ route, navigation }) {
   const movements = useServerList(`/members/${id}/movements`, { params: { balance }, topics: ['ledger'] });
   const renderMovement = ({ item }) => (
     <Card isFlush>
-      <Row
+      <MoneyRow
         icon={isPositive(item.amount) ? 'arrow-up' : 'arrow-down'}
         tone="blue"
         title={`Settlement ${item.number}`}
         detail={`${formatDay(item.date)} · Balance ${formatMoney(item.balance)}`}
-        trailing={<Text variant="label">{`${isPositive(item.amount) ? '+' : ''}${formatMoney(item.amount)}`}</Text>}
+        amount={item.amount}
+        color="ink"
         onPress={() => navigation.navigate('SettlementDetail', { id: item.settlement_id })}
         isLast
       />

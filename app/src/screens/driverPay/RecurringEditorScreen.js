@@ -30,7 +30,7 @@ function EndFields({ form }) {
         form={form}
         name="cap"
         label="Stop at a total of (optional)"
-        hint="The last instalment is smaller if it needs to be."
+        hint="The last installment is smaller if it needs to be."
         inputMode="decimal"
       />
       <Field form={form} name="ends_on" as={DateBox} label="Last date (optional)" isClearable />
@@ -73,7 +73,7 @@ function StoredRule({ rule, navigation }) {
   });
   return (
     <FormScreen form={form} title="Recurring item" subtitle={useMemberName(rule.driver_id)} isGuarded={!isRemoving}>
-      <Notice text={`${describeRecurring(rule)}. Changes apply from the next instalment.`} />
+      <Notice text={`${describeRecurring(rule)}. Changes apply from the next installment.`} />
       <Card>
         <ItemFields form={form} />
       </Card>
