@@ -9,11 +9,10 @@ CREATE FUNCTION iso(at timestamptz) RETURNS text LANGUAGE sql STABLE
 RETURN to_char(at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 -- FORCE holds the table's owner to the policy too. A migration that rewrites rows lifts it while it does.
--- The subquery hides the company from the planner, so that a plan kept from a small company suits a large one.
 CREATE PROCEDURE keep_within_company(name regclass, company_column text DEFAULT 'company_id') LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', name);
-  EXECUTE format('CREATE POLICY own_company ON %s USING (%I = (SELECT current_company()))', name, company_column);
+  EXECUTE format('CREATE POLICY own_company ON %s USING (%I = current_company())', name, company_column);
 END $$;
 
 CREATE TABLE installation (

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import { after, describe, test } from 'node:test';
@@ -27,6 +28,16 @@ describe('transactions', () => {
     const finished = await database.inCompany(admin.company.id, (db) => db);
     await assert.rejects(finished.many(sql`SELECT FROM members`), /outlived/);
     assert.deepEqual(await database.transaction((db) => db.many(sql`SELECT FROM members`)), []);
+  });
+
+  test('a plan that was made for one company is not used for another', async () => {
+    // Being marked immutable, this is evaluated when a statement is planned.
+    await database.administer(
+      'CREATE FUNCTION planned_for() RETURNS uuid IMMUTABLE LANGUAGE plpgsql AS $$ BEGIN RETURN current_company(); END $$',
+    );
+    for (const id of [randomUUID(), randomUUID()]) {
+      assert.deepEqual(await database.inCompany(id, (db) => db.one(sql`SELECT planned_for() AS id`)), { id });
+    }
   });
 
   test('a statement that could not be prepared does no harm to the next', async () => {
