@@ -35,8 +35,8 @@ export default function ActiveTripBanner({ trip, outlook, onOpen }) {
         <View key={place} style={tw.style('absolute rounded-full bg-black/10', place)} />
       ))}
       <Touchable onPress={() => onOpen(trip.id)} style={tw`pb-4`}>
-        <View style={tw`flex-row items-center gap-2 pb-2`}>
-          <Text variant="strong" color="white" numberOfLines={1} style={tw`min-w-16 flex-1`}>
+        <View style={tw`flex-row flex-wrap items-center gap-2 pb-2`}>
+          <Text variant="strong" color="white" numberOfLines={1} style={tw`shrink grow`}>
             {trip.reference}
           </Text>
           {alert && <Pill {...ALERT_LOOKS[alert]} />}

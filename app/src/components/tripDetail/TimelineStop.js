@@ -27,10 +27,13 @@ function useStopButtons(trip, stop, { isNext, tapButton }) {
   const { navigateButton, shareButton } = useStopLinks(trip, stop);
   const canRecord = trip.driver_id && trip.status !== 'cancelled' && !trip.settlement_id;
   const tap = tapButton({ stop, action: stop.arrived_at ? 'depart' : 'arrive' });
+  const tapTitle = `Mark ${tap.title.toLowerCase()}`;
   return [
     isOpen(trip) && !stop.arrived_at && navigateButton,
-    canRecord && !isNext && !stop.departed_at && { ...tap, label: `${tap.title}, stop ${stop.seq}` },
-    stop.arrived_at && isDockStop(stop) && shareButton,
+    canRecord &&
+      !isNext &&
+      !stop.departed_at && { ...tap, icon: null, title: tapTitle, label: `${tapTitle}, stop ${stop.seq}` },
+    stop.arrived_at && isDockStop(stop) && { ...shareButton, title: 'Share' },
     stop.arrived_at &&
       !trip.settlement_id && {
         title: 'Correct',

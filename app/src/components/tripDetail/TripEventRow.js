@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { PAY_TERM_FIELDS } from '#rules/payTerms';
 import { TAP_FIELDS, TAP_LABELS } from '#rules/tracking';
 import { formatInZone } from '#rules/zones';
@@ -28,18 +27,20 @@ const ICONS = {
   correct: 'clock-edit-outline',
 };
 
-function describeStopEvent(action, { stop_id, from, to }, trip) {
-  const stop = trip.stops.find(({ id }) => id === stop_id);
+const STOP_EVENT_TITLES = { ...TAP_LABELS, undo: 'Tap undone', correct: 'Time corrected' };
+
+function describeStopEvent({ action, details: { from, to } }, stop) {
   const time = (instant) => formatInZone(instant, stop?.time_zone);
   const changes = Object.entries(TAP_FIELDS)
     .filter(([, field]) => from[field] !== to[field])
-    .map(([tap, field]) => `${TAP_LABELS[tap]} ${[from[field], to[field]].filter(Boolean).map(time).join(' → ')}`);
-  const heading = { undo: 'Tap undone at ', correct: 'Time corrected at ' }[action] ?? '';
-  return { title: `${heading}${stop?.address ?? 'a stop since removed'}`, lines: changes };
+    .map(([tap, field]) => {
+      const times = [from[field], to[field]].filter(Boolean).map(time).join(' → ');
+      return tap === action ? times : `${TAP_LABELS[tap]} ${times}`;
+    });
+  return { title: `${STOP_EVENT_TITLES[action]} · ${stop?.address ?? 'a stop since removed'}`, lines: changes };
 }
 
-function describe({ action, details }, trip, driverName) {
-  if (details.stop_id) return describeStopEvent(action, details, trip);
+function describeTripEvent({ action, details }, driverName) {
   if (action !== 'edit') return { title: action === 'create' ? 'Trip created' : 'Trip cancelled', lines: [] };
   const names = [...new Set(details.fields.map((field) => FIELD_NAMES[field]).filter(Boolean))];
   const assignment = driverName ? `Assigned to ${driverName}` : 'Left unassigned';
@@ -47,8 +48,12 @@ function describe({ action, details }, trip, driverName) {
 }
 
 export default function TripEventRow({ event, trip, isLast }) {
-  const author = useMemberName(event.member_id) ?? 'A former member';
-  const { title, lines } = describe(event, trip, useMemberName(event.details.driver_id));
-  const signature = `${author}, ${format(event.recorded_at, 'MMM d, HH:mm')} your time`;
-  return <Row icon={ICONS[event.action]} title={title} detail={[...lines, signature].join('\n')} isLast={isLast} />;
+  const { stop_id, driver_id } = event.details;
+  const author = useMemberName(event.member_id) ?? 'a former member';
+  const driverName = useMemberName(driver_id);
+  const stop = trip.stops.find(({ id }) => id === stop_id);
+  const { title, lines } = stop_id ? describeStopEvent(event, stop) : describeTripEvent(event, driverName);
+  const savedAt = formatInZone(event.recorded_at, (stop ?? trip.stops[0]).time_zone, 'MMM D, HH:mm z');
+  const detail = [...lines, `Saved by ${author}, ${savedAt}`].join('\n');
+  return <Row icon={ICONS[event.action]} title={title} detail={detail} isLast={isLast} />;
 }

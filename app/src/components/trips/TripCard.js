@@ -16,7 +16,7 @@ import TripProgress from './TripProgress';
 
 function Place({ caption, stop, tone }) {
   return (
-    <View style={tw`flex-row items-center gap-2`}>
+    <View style={tw`min-w-56 flex-1 flex-row items-center gap-2`}>
       <IconDisc icon="map-marker" tone={tone} size={28} />
       <View style={tw`flex-1`}>
         <Text variant="caption">{caption}</Text>
@@ -49,7 +49,7 @@ function TripCard({ trip, outlook, onOpen }) {
           {formatCount(trip.loaded_miles + trip.empty_miles)} mi · {formatDay(pickupDay(trip))}
         </Text>
       </View>
-      <View style={tw`gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Place caption="From" stop={firstPickup(trip)} tone="green" />
         <Place
           caption={moreStops > 0 ? `To, with ${moreStops} more ${moreStops === 1 ? 'stop' : 'stops'}` : 'To'}

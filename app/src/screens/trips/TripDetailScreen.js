@@ -5,6 +5,7 @@ import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
 import TripDocuments from '../../components/documents/TripDocuments';
+import TripItems from '../../components/items/TripItems';
 import TripPlanCard from '../../components/plan/TripPlanCard';
 import DockClockCard from '../../components/tripDetail/DockClockCard';
 import NextActionBar from '../../components/tripDetail/NextActionBar';
@@ -16,13 +17,16 @@ import TripStatusCard from '../../components/tripDetail/TripStatusCard';
 import TripPayCard from '../../components/tripPay/TripPayCard';
 import { useStopTaps } from '../../components/trips/useStopTaps';
 import { withRouteTrip } from '../../components/trips/withRouteTrip';
+import { useMemberName } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';
 import { useOutlooks } from '../../store/tripHooks';
 import { tw } from '../../styles/theme';
 import { useNow } from '../../utils/useNow';
 
 function TripDetailScreen({ trip, navigation }) {
-  const canEdit = isOffice(useMember()) && trip.status !== 'cancelled';
+  const member = useMember();
+  const driverName = useMemberName(trip.driver_id);
+  const canEdit = isOffice(member) && trip.status !== 'cancelled';
   const outlook = useOutlooks(useNow())(trip);
   const taps = useStopTaps(trip);
   const next = outlook?.next;
@@ -36,6 +40,7 @@ function TripDetailScreen({ trip, navigation }) {
   return (
     <Screen
       title={trip.reference}
+      subtitle={trip.driver_id !== member.id && driverName}
       action={canEdit && { icon: 'pencil', label: 'Edit trip', onPress: goTo('TripEditor') }}
       footer={next && footer}
     >
@@ -59,6 +64,7 @@ function TripDetailScreen({ trip, navigation }) {
         <TripLoadsCard loads={trip.loads} />
         <TripDistancesCard trip={trip} />
         <TripPayCard trip={trip} />
+        <TripItems trip={trip} />
         <TripMenu trip={trip} />
       </Scroller>
     </Screen>
