@@ -2,9 +2,9 @@
 const { APP_ID = 'com.example.truckingmanagement', SERVER_URL = '', PASSKEY_DOMAIN } = process.env;
 
 // Libraries and Expo's template declare these, and the app uses none of them.
+// WRITE_EXTERNAL_STORAGE stays: before Android 10, the camera does not open without it.
 const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',

@@ -2,10 +2,10 @@ const { readdirSync } = require('node:fs');
 
 const mocks = readdirSync(`${__dirname}/tests/support/mocks`);
 
-const phone = (platform) => ({
+const phone = (platform, tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  testMatch: [`<rootDir>/tests/${tests}`],
   setupFilesAfterEnv: mocks.map((file) => `<rootDir>/tests/support/mocks/${file}`),
   transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|@react-navigation|@sentry|p-limit|yocto-queue))'],
   moduleNameMapper: {
@@ -17,7 +17,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  projects: [phone('ios'), phone('android')],
+  // The simulation has no platform code in it, so it runs once.
+  projects: [phone('ios', '*.test.js'), phone('android', '**/*.test.js')],
   globalSetup: '<rootDir>/tests/support/serverSetUp.js',
   globalTeardown: '<rootDir>/tests/support/serverTearDown.js',
   testTimeout: 120_000,

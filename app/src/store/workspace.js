@@ -52,11 +52,13 @@ export function createWorkspace({ platform, features, stores, queries, credentia
   function setIdentity(changes) {
     const { identity: before } = stores.session.getState();
     const identity = { ...before, ...changes };
-    if (isClosed || JSON.stringify(identity) === JSON.stringify(before)) return;
-    if (before && before.member?.id !== identity.member?.id) {
+    if (isClosed) return;
+    // Every time that there is no member, since an earlier clearing may not have been saved.
+    if (!identity.member || (before && before.member?.id !== identity.member.id)) {
       Object.keys(collections).forEach((name) => cache.replace(name, []));
       queries.clear();
     }
+    if (JSON.stringify(identity) === JSON.stringify(before)) return;
     stores.session.setState({ identity });
     storage.write(`${prefix}identity`, identity).catch(() => {});
   }
