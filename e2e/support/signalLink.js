@@ -5,12 +5,17 @@ import net from 'node:net';
 export async function openSignalLink(serverUrl) {
   const connections = new Set();
   let state = 'up';
+  let bytesReceived = 0;
 
   const relay = net.createServer((phone) => {
     if (state === 'cut') return phone.destroy();
     const server = net.connect(new URL(serverUrl).port, '127.0.0.1');
     phone.pipe(server);
-    server.on('data', (bytes) => state === 'up' && phone.write(bytes));
+    server.on('data', (bytes) => {
+      if (state !== 'up') return;
+      bytesReceived += bytes.length;
+      phone.write(bytes);
+    });
     for (const [side, other] of [
       [phone, server],
       [server, phone],
@@ -30,6 +35,7 @@ export async function openSignalLink(serverUrl) {
   return {
     url: `http://localhost:${relay.address().port}`,
     cut,
+    bytesReceived: () => bytesReceived,
     /** Requests still reach the server, but no reply comes back. Follow it with `cut`. */
     loseReplies: () => (state = 'deaf'),
     restore: () => (state = 'up'),

@@ -5,6 +5,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { readSettings } from '../../config/settings.js';
 import { launchServer } from '../../launchServer.js';
+import { copyPristineDatabase } from './copyPristineDatabase.js';
 
 async function onTestPostgres(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -25,6 +26,8 @@ export async function throwawayEnvironment() {
   if (process.env.TEST_DATABASE_URL) {
     await onTestPostgres(`CREATE DATABASE ${name}`);
     env.DATABASE_URL = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
+  } else {
+    await copyPristineDatabase(env.DATA_DIR);
   }
   async function discard() {
     if (env.DATABASE_URL) await onTestPostgres(`DROP DATABASE ${name} WITH (FORCE)`);
