@@ -22,7 +22,8 @@ function presentBalances(row, recurringDue = []) {
 
 export async function showAllBalances({ db, query, now }) {
   const { items, next } = await listBalances(db, query);
-  const due = groupBy((await previewRecurring(db, items, dayOf(now))).items, ({ driver_id }) => driver_id);
+  const recurring = await previewRecurring(db, items, dayOf(now), Infinity);
+  const due = groupBy(recurring.items, ({ driver_id }) => driver_id);
   return { items: items.map((row) => presentBalances(row, due.get(row.id))), next };
 }
 

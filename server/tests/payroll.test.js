@@ -221,3 +221,13 @@ test('what a driver has earned but not been paid holds still until payment, and 
   await advance(admin, settlement, 'pay');
   assert.equal((await balancesOf(driver)).unpaid.total, '0.00');
 });
+
+test("a mistyped year in a pay run is refused with the driver's name, and yields nothing", async () => {
+  const { admin, driver } = await smallFleet(server.url);
+  await addRecurring(admin, driver, 'insurance', '-30');
+  await assert.rejects(admin.post('/pay-runs', { ...WEEK, period_end: '2126-11-08' }), {
+    code: 'too_many_lines',
+    message: /Minh/,
+  });
+  assert.equal((await driver.get('/recurring-items')).items[0].yielded_count, 0);
+});

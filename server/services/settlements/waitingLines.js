@@ -9,22 +9,29 @@ import { derivedId } from '../../utils/derivedId.js';
 import { ensure } from '../../utils/guards.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
+const byDriver = (lines) => groupBy(lines, ({ driver_id }) => driver_id);
 
-/** What these drivers' recurring items would yield up to a day. An installment's id is known before it is stored. */
-export async function previewRecurring(db, drivers, until) {
-  const due = { items: [], rules: [] };
-  for (const stored of await findRecurringOf(db, idsOf(drivers))) {
-    const { installments, rule } = dueInstallments(stored, until);
-    if (installments.length === 0) continue;
-    const name = drivers.find(({ id }) => id === rule.driver_id).full_name;
-    ensure(installments.length <= LIMITS.linesPerSettlement, 'too_many_lines', { name });
-    const shared = { ...BLANK_ITEM, ...pick(rule, ['driver_id', 'kind', 'memo']), recurring_id: rule.id };
-    due.items.push(
-      ...installments.map((each) => ({ ...shared, ...each, id: derivedId(rule.id, each.date), source: 'recurring' })),
-    );
-    due.rules.push(rule);
-  }
-  return due;
+/** An installment's id is known before it is stored, so that the editor can offer it. */
+function dueItems(stored, until) {
+  const { installments, rule } = dueInstallments(stored, until);
+  const shared = {
+    ...BLANK_ITEM,
+    ...pick(rule, ['driver_id', 'kind', 'memo']),
+    recurring_id: rule.id,
+    source: 'recurring',
+  };
+  return { rule, items: installments.map((each) => ({ ...shared, ...each, id: derivedId(rule.id, each.date) })) };
+}
+
+/** What these drivers' recurring items would yield up to a day. It stops at the first driver with more than `limit`. */
+export async function previewRecurring(db, drivers, until, limit = LIMITS.linesPerSettlement) {
+  const rulesByDriver = byDriver(await findRecurringOf(db, idsOf(drivers)));
+  const due = drivers.flatMap(({ id, full_name: name }) => {
+    const own = (rulesByDriver.get(id) ?? []).map((rule) => dueItems(rule, until));
+    ensure(own.flatMap(({ items }) => items).length <= limit, 'too_many_lines', { name });
+    return own.filter(({ items }) => items.length > 0);
+  });
+  return { items: due.flatMap(({ items }) => items), rules: due.map(({ rule }) => rule) };
 }
 
 async function yieldRecurring(db, drivers, until) {
@@ -40,7 +47,6 @@ async function yieldRecurring(db, drivers, until) {
  */
 export async function collectWaiting(db, drivers, { until, tripIds }) {
   await yieldRecurring(db, drivers, until);
-  const byDriver = (lines) => groupBy(lines, ({ driver_id }) => driver_id);
   const trips = byDriver(await findWaitingTrips(db, idsOf(drivers), { until, ids: tripIds, lock: true }));
   const items = byDriver(await findWaitingItems(db, idsOf(drivers)));
   return (driverId) => ({ trips: trips.get(driverId) ?? [], items: items.get(driverId) ?? [] });
