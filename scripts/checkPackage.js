@@ -19,11 +19,13 @@ async function pack(folder) {
   );
 }
 
+/** The service worker lists every file of the build, so it shows any that npm left out. */
 async function checkWebApp(url) {
-  const page = await (await fetch(url)).text();
-  const script = await fetch(new URL(page.match(/<script src="([^"]+)"/)[1], url));
-  assert.match(script.headers.get('content-type'), /javascript/);
-  await script.arrayBuffer();
+  assert.match(await (await fetch(url)).text(), /<script src=/);
+  const worker = await (await fetch(`${url}/app/offline.js`)).text();
+  const files = [...worker.matchAll(/url:"([^"]+)"/g)].map(([, file]) => file);
+  assert.ok(files.some((file) => file.endsWith('.ttf')));
+  for (const file of files) assert.equal((await fetch(`${url}/app/${file}`, { method: 'HEAD' })).status, 200, file);
 }
 
 async function runMainJob(url) {
