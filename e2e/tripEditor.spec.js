@@ -56,6 +56,10 @@ test('a two-stop trip for a driver with pay terms takes at most 12 taps besides 
   const page = await openApp(admin, 'trips');
   await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
 
+  const hasPlaceTable = () => page.evaluate(() => performance.getEntries().some(({ name }) => /placeTable/.test(name)));
+  await expect(button(page, 'New trip')).toBeVisible();
+  expect(await hasPlaceTable()).toBe(false);
+
   await button(page, 'New trip').click();
   await expect(field(page, 'Reference')).toBeFocused();
   await page.keyboard.type('L-7');
@@ -74,6 +78,7 @@ test('a two-stop trip for a driver with pay terms takes at most 12 taps besides 
   await save(page);
 
   expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(12);
+  expect(await hasPlaceTable()).toBe(true);
   expect(await onlyTrip(admin)).toMatchObject({ reference: 'L-7', loaded_miles: 1071, earnings: '615.83' });
 });
 
@@ -108,7 +113,7 @@ test('a half-typed trip survives a reload and a lost signal, and an unknown plac
 
   await page.reload();
   await expect(field(page, 'Rate')).toHaveValue('$1,250.5');
-  await button(page, /Choose zone/).click();
+  await button(stopCard(page, 2), /Choose zone/).click();
   await page.getByRole('radio', { name: 'Mountain' }).click();
   await page.goOffline();
   await button(page, 'Save trip').click();
@@ -132,7 +137,7 @@ test("stops are added, reordered and swiped away, and a driver's tap meanwhile i
   const trip = await owner.post('/trips', tripBody({ stops: [pickup, fuel, delivery] }));
   const page = await openApp(owner, `trip-editor?id=${trip.id}`);
 
-  const header = button(page, '2. Fuel');
+  const header = button(page, /2\. Fuel/);
   await header.hover();
   const { x, y, width } = await header.boundingBox();
   await page.mouse.move(x + width - 10, y + 20);
@@ -161,8 +166,9 @@ test("saving over a colleague's change to the same field asks first, and keeps t
   const trip = await owner.post('/trips', tripBody());
   const page = await openApp(owner, `trip-editor?id=${trip.id}`);
   await field(page, 'Reference').fill('Mine');
-  await owner.patch(`/trips/${trip.id}`, { reference: 'Theirs', empty_rate: '0.50', empty_miles: 40, rate: '900' });
-  await page.reload();
+  const stops = [{ ...trip.stops[0], address: 'Gary, IN' }, trip.stops[1]];
+  await owner.patch(`/trips/${trip.id}`, { reference: 'Theirs', empty_rate: 0.5, empty_miles: 40, rate: 900, stops });
+  await expect(field(stopCard(page, 1), 'Place')).toHaveValue('Gary, IN');
   await expect(field(page, 'Empty miles')).toHaveValue('40');
   await expect(estimate(page)).toContainText('$920.00');
   await button(page, 'Save trip').click();

@@ -15,7 +15,7 @@ export const PAY_TERM_FIELDS = [
   'detention_free_minutes',
 ];
 
-const BASE_FIELDS = ['rate_type', 'rate'];
+export const BASE_RATE_FIELDS = ['rate_type', 'rate'];
 
 export function baseRateFault({ rate_type, rate }) {
   if (rate_type === 'percent' && compareMoney(rate, 100) > 0) return 'A percentage cannot be over 100.';
@@ -37,7 +37,7 @@ export function resolvePayTerms(trip, changes, driverTerms) {
     else entered.add(field);
   }
   // A rate means nothing without its type, so the two are entered together and never mixed with the terms'.
-  for (const field of BASE_FIELDS) {
+  for (const field of BASE_RATE_FIELDS) {
     if (entered.has('rate')) entered.add(field);
     else entered.delete(field);
   }

@@ -1,6 +1,6 @@
 import { FRESH_HOURS } from '../DutyClock.js';
 import { pick } from '../objects.js';
-import { PAY_TERM_FIELDS } from '../payTerms.js';
+import { BASE_RATE_FIELDS, PAY_TERM_FIELDS } from '../payTerms.js';
 import { BLANK_TRIP } from '../tripEditing.js';
 import { blankStopValues, knownPlace, stopValuesOf } from './stopValues.js';
 
@@ -52,9 +52,8 @@ export const copiedTripValues = (trip, today) => ({
 export const differingFields = (left, right) =>
   Object.keys(left).filter((field) => JSON.stringify(left[field]) !== JSON.stringify(right[field]));
 
-/** An edit's draft laid over the trip as it is now. Fields that the draft did not touch take their latest values. */
-export function resumeDraft({ base, values }, trip) {
-  const latest = tripValuesOf(trip);
-  const touched = differingFields(values, base);
-  return { id: trip.id, base: { ...latest, ...pick(base, touched) }, values: { ...latest, ...pick(values, touched) } };
+/** The fields that an edit has touched. A rate and its type are one figure, so neither changes without the other. */
+export function touchedFields(values, base) {
+  const fields = differingFields(values, base);
+  return fields.some((field) => BASE_RATE_FIELDS.includes(field)) ? [...fields, ...BASE_RATE_FIELDS] : fields;
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { Session } from 'node:inspector';
 import { after, test } from 'node:test';
 import { deliveredTrip, hire, ownerOperator, smallFleet, stopAt, tripBody } from './support/fleet.js';
 import { startTestServer } from './support/testServer.js';
@@ -17,6 +18,22 @@ const stopsIn = (origin, destination) => [
   stopAt('delivery', destination, undefined, '2027-03-02T08:00:00-07:00', '2027-03-02T15:20:00-07:00'),
 ];
 const placeOf = ({ lat, lng, time_zone }) => [lat && Math.round(lat), lng && Math.round(lng), time_zone];
+
+function isPlaceTableLoaded() {
+  const scripts = [];
+  const session = new Session();
+  session.connect();
+  session.on('Debugger.scriptParsed', ({ params }) => scripts.push(params.url));
+  session.post('Debugger.enable');
+  session.disconnect();
+  return scripts.some((url) => url.endsWith('/placeTable.js'));
+}
+
+test('the place table is loaded on first use, not at start-up', async () => {
+  assert.equal(isPlaceTableLoaded(), false);
+  await driver.get('/places?q=chi');
+  assert.equal(isPlaceTableLoaded(), true);
+});
 
 test('places are searched by name or ZIP code', async () => {
   const { items } = await driver.get(`/places?q=${encodeURIComponent('ft worth, texas')}`);

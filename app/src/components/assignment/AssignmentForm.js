@@ -6,7 +6,7 @@ import { pick } from '#rules/objects';
 import { tripEditSchema } from '#rules/schemas/tripSchemas';
 import { previewEdit } from '#rules/tripEditing';
 import { readTypedSoFar } from '#rules/tripForm/readTripValues';
-import { differingFields, tripValuesOf } from '#rules/tripForm/tripValues';
+import { touchedFields, tripValuesOf } from '#rules/tripForm/tripValues';
 import { useCachedRecord, useCollection } from '../../store/recordHooks';
 import { useCompany } from '../../store/sessionHooks';
 import { showDone } from '../../utils/toasts';
@@ -58,7 +58,7 @@ export default function AssignmentForm({ trip }) {
   const footer = (
     <>
       <AssignmentWarnings truck_id={values.truck_id} trailer_id={values.trailer_id} warningsFor={warningsFor} />
-      <NewPay before={trip} after={tripWith(driver, readTypedSoFar(pick(values, differingFields(values, base))))} />
+      <NewPay before={trip} after={tripWith(driver, readTypedSoFar(pick(values, touchedFields(values, base))))} />
       <SubmitBar form={form} title={driver ? 'Assign' : 'Save without a driver'} />
     </>
   );

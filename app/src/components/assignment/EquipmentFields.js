@@ -3,6 +3,7 @@ import { useEquipment } from '../../store/recordHooks';
 import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
 import Select from '../forms/Select';
+import { useWithChosen } from './useWithChosen';
 
 function UnitField({ form, name, label, units, warningsFor }) {
   const detailOf = (unit) =>
@@ -20,8 +21,8 @@ function UnitField({ form, name, label, units, warningsFor }) {
 
 /** The truck and trailer, where the company has any. With `warningsFor`, each choice says what speaks against it. */
 export default function EquipmentFields(props) {
-  const trucks = useEquipment('trucks');
-  const trailers = useEquipment('trailers');
+  const trucks = useWithChosen(useEquipment('trucks'), 'trucks', props.form.getValues('truck_id'));
+  const trailers = useWithChosen(useEquipment('trailers'), 'trailers', props.form.getValues('trailer_id'));
   if (trucks.length + trailers.length === 0) return null;
   return (
     <View style={tw`flex-row gap-3`}>

@@ -1,8 +1,10 @@
+import { STOP_ICONS } from '../trips/tripLooks';
+
 export const STOP_LOOKS = {
-  pickup: { icon: 'map-marker', tone: 'green' },
-  delivery: { icon: 'map-marker', tone: 'red' },
-  fuel: { icon: 'gas-station', tone: 'blue' },
-  other: { icon: 'flag-variant', tone: 'grey' },
+  pickup: { icon: STOP_ICONS.pickup, tone: 'green' },
+  delivery: { icon: STOP_ICONS.delivery, tone: 'red' },
+  fuel: { icon: STOP_ICONS.fuel, tone: 'blue' },
+  other: { icon: STOP_ICONS.other, tone: 'grey' },
 };
 
 export const VERDICT_TONES = { on_time: 'green', tight: 'amber', late: 'red' };

@@ -9,6 +9,7 @@ import { useNow } from '../../utils/useNow';
 import AssignmentWarnings from '../assignment/AssignmentWarnings';
 import EquipmentFields from '../assignment/EquipmentFields';
 import { useDriverChoice } from '../assignment/useDriverChoice';
+import { useWithChosen } from '../assignment/useWithChosen';
 import Field from '../forms/Field';
 import Select from '../forms/Select';
 import { useTripPreview } from './TripPreview';
@@ -28,7 +29,7 @@ function LiveWarnings() {
 }
 
 export default function CrewFields({ form, isDriverFixed }) {
-  const drivers = useDrivers();
+  const drivers = useWithChosen(useDrivers(), 'members', form.getValues('driver_id'));
   const soleDriverId = useSoleDriverId();
   const chooseDriver = useDriverChoice(form);
   const isObvious = soleDriverId && form.getValues('driver_id') === soleDriverId;

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { suggestPlaces } from '#rules/places/suggestPlaces';
-import { US_ZONES } from '#rules/zones';
 import { tw } from '../../styles/theme';
 import Chips from '../common/Chips';
 import Icon from '../common/Icon';
@@ -10,10 +9,7 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import ChoiceSheet from '../forms/ChoiceSheet';
 import Field from '../forms/Field';
-
-const ZONE_OPTIONS = US_ZONES.map(({ zone, label }) => ({ value: zone, label }));
-
-export const zoneName = (zone) => ZONE_OPTIONS.find(({ value }) => value === zone)?.label ?? zone;
+import { ZONE_OPTIONS, zoneName } from './zoneOptions';
 
 function ZoneChoice({ place, address, canLookUp, zone: { field, fieldState } }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -51,16 +47,16 @@ export default function PlaceField({ form, path, stop, place, recents, gazetteer
   const hasText = stop.address.trim() !== '';
   const goToTime = () => form.setFocus(`${path}.appt_from`);
 
-  function type(address) {
+  // A recent place brings its zone along, which may have been chosen by hand.
+  function type(address, known = recents.find((recent) => recent.place.address === address)?.place) {
+    if (known) form.setValue(`${path}.known`, { ...stop.known, ...known });
+    if (stop.time_zone && (known || gazetteer?.resolve(address))) form.setValue(`${path}.time_zone`, null);
     form.setValue(`${path}.address`, address);
     form.clearErrors([`${path}.address`, `${path}.time_zone`]);
-    if (stop.time_zone && gazetteer?.resolve(address)) form.setValue(`${path}.time_zone`, null);
   }
 
   function choose(chosen) {
-    form.setValue(`${path}.known`, { ...stop.known, ...chosen });
-    form.setValue(`${path}.time_zone`, null);
-    type(chosen.address);
+    type(chosen.address, chosen);
     goToTime();
   }
 
@@ -76,7 +72,7 @@ export default function PlaceField({ form, path, stop, place, recents, gazetteer
         autoComplete="off"
         submitBehavior="submit"
         blurOnSubmit={false}
-        onChange={type}
+        onChange={(address) => type(address)}
         onSubmitEditing={() =>
           hasText && suggestions.length > 0 && !place.time_zone ? choose(suggestions[0]) : goToTime()
         }

@@ -30,7 +30,14 @@ export default function StopCard({ form, index, recents, startsOpen, ...header }
   const place = placeOfStop(stop, gazetteer);
   return (
     <Card isFlush role="group" aria-label={`Stop ${index + 1}`}>
-      <StopHeader {...header} stop={stop} number={index + 1} isOpen={isOpen} onToggle={() => setIsOpen(!isOpen)} />
+      <StopHeader
+        {...header}
+        stop={stop}
+        zone={place.time_zone}
+        number={index + 1}
+        isOpen={isOpen}
+        onToggle={() => setIsOpen(!isOpen)}
+      />
       {isOpen && (
         <View style={tw`gap-3 px-4 pb-3`}>
           <PlaceField form={form} path={path} stop={stop} place={place} recents={recents} gazetteer={gazetteer} />

@@ -9,6 +9,7 @@ import IconDisc from '../common/IconDisc';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { STOP_LOOKS } from '../plan/planLooks';
+import { zoneName } from './zoneOptions';
 
 const removalPanel = () => (
   <View aria-hidden style={tw`flex-1 items-end justify-center bg-red px-4`}>
@@ -18,12 +19,26 @@ const removalPanel = () => (
   </View>
 );
 
+function describeOpening({ from_day, appt_from }, zone) {
+  const date = day.safeParse(from_day).success && formatDay(from_day, 'EEE MMM d');
+  const time = appt_from && `${appt_from} ${zoneName(zone) ?? ''}`;
+  return [date, time].filter(Boolean).join(', ');
+}
+
 /** A stop's title bar: tap to fold the stop, swipe left to remove it. */
-export default function StopHeader({ stop, number, isOpen, isVisited, onToggle, onMoveUp, onMoveDown, onRemove }) {
+export default function StopHeader({
+  stop,
+  zone,
+  number,
+  isOpen,
+  isVisited,
+  onToggle,
+  onMoveUp,
+  onMoveDown,
+  onRemove,
+}) {
   const title = `${number}. ${STOP_LABELS[stop.type]}`;
-  const when = [day.safeParse(stop.from_day).success && formatDay(stop.from_day, 'EEE MMM d'), stop.appt_from]
-    .filter(Boolean)
-    .join(', ');
+  const when = describeOpening(stop, zone);
   return (
     <Swipeable
       useNativeAnimations={Platform.OS !== 'web'}
@@ -43,7 +58,7 @@ export default function StopHeader({ stop, number, isOpen, isVisited, onToggle, 
             <Text variant="strong" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={3}>
               {isOpen ? when : `${stop.address}\n${when}`}
             </Text>
           </View>

@@ -4,7 +4,7 @@ import { parseClockTime } from '#rules/clockTime';
 import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
 import DayChoice from './DayChoice';
-import { zoneName } from './PlaceField';
+import { zoneName } from './zoneOptions';
 
 function TimeField({ form, name, ...props }) {
   function tidy() {

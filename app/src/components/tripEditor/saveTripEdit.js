@@ -1,5 +1,5 @@
 import { pick } from '#rules/objects';
-import { differingFields, tripValuesOf } from '#rules/tripForm/tripValues';
+import { differingFields, touchedFields, tripValuesOf } from '#rules/tripForm/tripValues';
 import { client } from '../../store/client';
 import { askToConfirm } from '../../utils/askToConfirm';
 
@@ -15,7 +15,7 @@ const OVERWRITE = {
  * colleague's edit of another field is no conflict. Resolves to the trip, or to null if the user thinks better of it.
  */
 export async function saveTripEdit(trip, body, values, base) {
-  const fields = differingFields(values, base);
+  const fields = touchedFields(values, base);
   const latest = tripValuesOf(trip);
   const contested = differingFields(pick(latest, fields), base);
   const disagrees = differingFields(pick(latest, contested), values).length > 0;

@@ -8,6 +8,7 @@ import { client } from '../../store/client';
 import { showDone } from '../../utils/toasts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { saveTripEdit } from './saveTripEdit';
+import { useLiveBase } from './useLiveBase';
 
 const schema = z.any().transform(async (values, context) => {
   // Without the table a place is unknown, and the form asks for its zone.
@@ -25,7 +26,8 @@ const saveTrip = (request) => client.workspace.save('trips', request);
 export function useTripForm({ trip, start, draft: { keep, drop } }) {
   const navigation = useNavigation();
   const wasSent = useRef(false);
-  const { id, base } = start;
+  const baseRef = useRef(start.base);
+  const { id } = start;
 
   async function saveNew(body) {
     const isRetry = wasSent.current;
@@ -39,7 +41,7 @@ export function useTripForm({ trip, start, draft: { keep, drop } }) {
     schema,
     defaultValues: start.values,
     async onSubmit(body) {
-      const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), base) : saveNew(body));
+      const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), baseRef.current) : saveNew(body));
       if (!saved) return;
       await drop();
       if (trip) navigation.popTo('TripDetail', { id });
@@ -49,16 +51,17 @@ export function useTripForm({ trip, start, draft: { keep, drop } }) {
 
   const { subscribe, getValues, isSaving } = form;
   useEffect(() => {
-    const isChanged = () => differingFields(getValues(), base).length > 0;
+    const isChanged = () => differingFields(getValues(), baseRef.current).length > 0;
     const stopKeeping = subscribe({
       formState: { values: true },
-      callback: () => (isChanged() ? keep({ id, base, values: getValues() }) : drop()),
+      callback: () => (isChanged() ? keep({ id, base: baseRef.current, values: getValues() }) : drop()),
     });
     const stopTelling = navigation.addListener('beforeRemove', () => {
       if (isChanged() && !isSaving.current) showDone('Not saved yet. Your draft is kept on this device.');
     });
     return () => [stopKeeping, stopTelling].forEach((stop) => stop());
-  }, [subscribe, getValues, isSaving, navigation, keep, drop, id, base]);
+  }, [subscribe, getValues, isSaving, navigation, keep, drop, id]);
+  useLiveBase(form, trip, baseRef);
 
   return form;
 }

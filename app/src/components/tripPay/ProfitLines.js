@@ -8,8 +8,7 @@ import { tw } from '../../styles/theme';
 import Text from '../common/Text';
 import ValueLine from '../common/ValueLine';
 
-const NO_COSTS =
-  'To see profit and the break-even rate, enter your mpg and fuel price in the company settings, under More.';
+const NO_COSTS = 'To see profit and the break-even rate, enter your mpg and fuel price under More, in Company.';
 
 function Cost({ amount, ...line }) {
   return isPositive(amount) && <ValueLine {...line} value={formatMoney(negateMoney(amount))} />;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { usualEquipment } from '#rules/assignment';
 import { dayOf } from '#rules/days';
-import { copiedTripValues, newTripValues, resumeDraft, tripValuesOf } from '#rules/tripForm/tripValues';
+import { copiedTripValues, newTripValues, tripValuesOf } from '#rules/tripForm/tripValues';
 import PendingScreen from '../../components/common/PendingScreen';
 import TripForm from '../../components/tripEditor/TripForm';
 import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
@@ -30,11 +30,9 @@ function Editor({ trip, original, draft }) {
     return { id: trip?.id ?? platform.newId(), base, values: base };
   }
 
-  const [start, setStart] = useState(() => {
-    if (trip && draft.stored) return resumeDraft(draft.stored, trip);
-    // A new trip's draft is stale if its save arrived although the reply did not.
-    return draft.stored && !trips.some(({ id }) => id === draft.stored.id) ? draft.stored : freshStart();
-  });
+  // A new trip's draft is stale if its save arrived although the reply did not.
+  const isDraftUseful = draft.stored && (trip || !trips.some(({ id }) => id === draft.stored.id));
+  const [start, setStart] = useState(() => (isDraftUseful ? draft.stored : freshStart()));
 
   async function startOver() {
     if (!(await askToConfirm(START_OVER))) return;
