@@ -14,9 +14,11 @@ import RootNavigation from './src/navigation/RootNavigation';
 import { keepAppOffline } from './src/services/offlineShell';
 import { client } from './src/store/client';
 import { tw } from './src/styles/theme';
+import { useCrashReports } from './src/utils/useCrashReports';
 
 export default function App() {
   const [areFontsReady, fontError] = useFonts({ Mitr_400Regular, Mitr_500Medium, MaterialDesignIcons });
+  useCrashReports();
 
   useEffect(() => {
     client.start();

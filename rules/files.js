@@ -1,10 +1,11 @@
 export const PDF = 'application/pdf';
+export const HEIC = 'image/heic';
 
 /** The types that can be uploaded, each with the extension that it is saved under. */
 export const FILE_EXTENSIONS = {
   'image/jpeg': 'jpg',
   'image/png': 'png',
-  'image/heic': 'heic',
+  [HEIC]: 'heic',
   'image/heif': 'heic',
   [PDF]: 'pdf',
 };

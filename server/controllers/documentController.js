@@ -4,6 +4,7 @@ import { isOffice, oversees } from '#rules/roles';
 import { deleteDocumentRow, findDocument, listDocuments, lockDocument } from '../models/documentModel.js';
 import { releaseFile } from '../models/fileModel.js';
 import { findRow, insertRow, updateRow } from '../models/rowModel.js';
+import { announceDocument } from '../services/documents/documentAnnouncer.js';
 import { attachableFile } from '../services/files/fileAccess.js';
 import { joinFiles, sweepFiles } from '../services/files/fileStorage.js';
 import { changedFields, ensure, ensureVersion, found } from '../utils/guards.js';
@@ -42,10 +43,6 @@ async function contentOf(context, keys) {
   return { storage_key: id, mime, pages: pageCount };
 }
 
-const formerReaders = ({ owner_id, uploaded_by, trip_driver_id }) => ({
-  formerly: [owner_id, uploaded_by, trip_driver_id],
-});
-
 export const showDocuments = ({ db, member, query }) =>
   listDocuments(db, { ...query, member_id: isOffice(member) ? null : member.id });
 
@@ -66,7 +63,7 @@ export async function createDocument(context) {
   return transaction(async (db) => {
     await attachableFile(db, member, content.storage_key, 'storage_keys');
     const row = await insertRow(db, 'documents', { ...details, ...owner, ...content, uploaded_by: member.id });
-    if (row) db.publish('document', row.id);
+    if (row) await announceDocument(db, row);
     return visible(member, await findDocument(db, row?.id ?? body.id));
   });
 }
@@ -89,7 +86,7 @@ export async function changeDocument(context) {
       await attachableFile(db, member, content.storage_key, 'storage_keys');
       await releaseFile(db, document.storage_key);
     }
-    db.publish('document', document.id, formerReaders(document));
+    await announceDocument(db, document);
     return { ...document, ...(await updateRow(db, 'documents', document.id, changes)) };
   });
   await sweepFiles(context);
@@ -101,7 +98,7 @@ export async function deleteDocument(context) {
     const document = await lockToChange(db, context.member, context.params.id);
     await deleteDocumentRow(db, document.id);
     await releaseFile(db, document.storage_key);
-    db.publish('document', document.id, formerReaders(document));
+    await announceDocument(db, document);
   });
   await sweepFiles(context);
 }

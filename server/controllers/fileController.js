@@ -18,7 +18,7 @@ export async function acceptUpload(context) {
 
 export async function linkToFile({ db, member, params, origin, services }) {
   const file = found(await findVisibleFile(db, member, params.key));
-  const link = (grant) => `${origin ?? ''}${signedPath(services.secret, { stored_as: file.stored_as, ...grant })}`;
+  const link = (grant) => `${origin}${signedPath(services.secret, { stored_as: file.stored_as, ...grant })}`;
   return {
     ...describe(file),
     url: link({ mime: file.mime }),

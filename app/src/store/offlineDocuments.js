@@ -16,7 +16,7 @@ export const standingThenNewest = (left, right) =>
 
 function wantedKeys({ cache, identity }) {
   const { member } = identity();
-  if (!isDriver(member)) return [];
+  if (!member || !isDriver(member)) return [];
   return Object.values(cache.get('documents'))
     .filter((document) => isOwnDocument(member, document))
     .sort(standingThenNewest)
@@ -24,16 +24,8 @@ function wantedKeys({ cache, identity }) {
     .map((document) => document.storage_key);
 }
 
-/** While any work is unsent, a file here may be its only copy, so nothing is dropped. */
-async function dropOldFiles({ prefix, platform }, keys) {
-  const { waiting, notSent } = (await platform.storage.read(`${prefix}outbox`)) ?? EMPTY_OUTBOX;
-  if (waiting.length + notSent.length > 0) return;
-  const oldest = Date.parse(platform.clock.now()) - VIEWED_FILE_MS;
-  await localFiles.removeWhere(prefix, (name, savedAt) => savedAt < oldest && !keys.includes(name.split('.')[0]));
-}
-
-async function fetchCopies(workspace, keys) {
-  for (const key of keys) {
+async function fetchCopies(workspace) {
+  for (const key of wantedKeys(workspace)) {
     try {
       await localCopyOf(workspace, key);
       await thumbnailOf(workspace, key);
@@ -43,16 +35,17 @@ async function fetchCopies(workspace, keys) {
   }
 }
 
-function inBackground(workspace, work) {
-  // What fails now is tried again after the next sync.
-  inTurn(() => work(workspace, wantedKeys(workspace))).catch(() => {});
-}
-
-/** Fetches a driver's own documents, so that they open with no signal. */
+/** Fetches a driver's own documents in the background, so that they open with no signal. The next sync makes up a failure. */
 export function keepDocumentsOffline(workspace) {
-  if (inTurn.pendingCount === 0) inBackground(workspace, fetchCopies);
+  if (inTurn.pendingCount === 0) inTurn(fetchCopies, workspace).catch(() => {});
 }
 
-export function tidyLocalFiles(workspace) {
-  inBackground(workspace, dropOldFiles);
+/** While any work is unsent, in any browser tab, a file here may be its only copy, so nothing is dropped. */
+export async function dropOldFiles(workspace) {
+  const { prefix, platform } = workspace;
+  const { waiting, notSent } = (await platform.storage.read(`${prefix}outbox`)) ?? EMPTY_OUTBOX;
+  if (waiting.length + notSent.length > 0) return;
+  const wanted = wantedKeys(workspace);
+  const oldest = Date.parse(platform.clock.now()) - VIEWED_FILE_MS;
+  await localFiles.removeWhere(prefix, (name, savedAt) => savedAt < oldest && !wanted.includes(name.split('.')[0]));
 }

@@ -33,6 +33,6 @@ export async function postDocument(person, { pages = [undefined], ...fields } = 
 }
 
 export async function downloadFile(person, key, link = 'url') {
-  const response = await fetch(new URL((await person.get(`/files/${key}`))[link], person.url));
+  const response = await fetch((await person.get(`/files/${key}`))[link]);
   return Buffer.from(await response.arrayBuffer());
 }

@@ -29,15 +29,14 @@ export default function DocumentActions({ id }) {
   });
   return (
     <View style={tw`flex-row gap-2`}>
+      <Button variant="dangerLink" title="Delete" isBusy={isRemoving} onPress={remove} style={tw`grow`} />
       <Button
-        variant="dangerLink"
-        icon="delete-outline"
-        title="Delete"
-        isBusy={isRemoving}
-        onPress={remove}
-        style={tw`flex-1`}
+        variant="secondary"
+        title="Edit"
+        onPress={() => navigation.navigate('DocumentEditor', { id })}
+        style={tw`grow`}
       />
-      <Button icon="file-replace-outline" title="Replace" onPress={replace} style={tw`flex-1`} />
+      <Button title="Replace" onPress={replace} style={tw`grow`} />
       <FileSourceSheet title="Replace with" {...sheet} />
     </View>
   );

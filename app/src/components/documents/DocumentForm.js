@@ -19,7 +19,7 @@ export default function DocumentForm({ pages, details, isForTrip, onSave, ...scr
   const navigation = useNavigation();
   const form = useSchemaForm({
     schema: documentFormSchema,
-    defaultValues: { ...details, storage_keys: [] },
+    defaultValues: { storage_keys: [], ...details },
     async onSubmit(values) {
       await onSave(values);
       navigation.goBack();
@@ -28,7 +28,9 @@ export default function DocumentForm({ pages, details, isForTrip, onSave, ...scr
 
   // The pages count as a change, so that leaving asks before it drops them.
   const { setValue } = form;
-  useEffect(() => setValue('storage_keys', pages ? pages.split(',') : [], { shouldDirty: true }), [setValue, pages]);
+  useEffect(() => {
+    if (pages) setValue('storage_keys', pages.split(','), { shouldDirty: true });
+  }, [setValue, pages]);
 
   return (
     <FormScreen form={form} submitTitle="Save document" {...screen}>

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '#rules/days';
 import { DOCUMENT_LABELS, mayChangeDocument } from '#rules/documents';
-import { expiryStatus } from '#rules/expirations';
 import { shareStoredFile } from '../../services/sharing';
 import { client } from '../../store/client';
 import { useOwnerName } from '../../store/documentHooks';
@@ -11,9 +9,9 @@ import { useMember } from '../../store/sessionHooks';
 import { readableColumn, tw } from '../../styles/theme';
 import { useAction } from '../../utils/useAction';
 import Chips from '../common/Chips';
-import Pill from '../common/Pill';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
+import ExpiryBadge from '../expirations/ExpiryBadge';
 import FileView from '../files/FileView';
 import DocumentActions from './DocumentActions';
 import WaitingUploads from './WaitingUploads';
@@ -40,8 +38,8 @@ export default function DocumentView({ document }) {
     >
       {expiry && (
         <View style={[readableColumn, tw`flex-row items-center justify-between gap-2 px-4 py-2`]}>
-          <Text variant="small">Expiry date {formatDay(expiry)}</Text>
-          <Pill {...expiryStatus(expiry, today)} />
+          <Text variant="small">Expiry date</Text>
+          <ExpiryBadge due={expiry} today={today} />
         </View>
       )}
       {waiting_keys?.length > 1 && (

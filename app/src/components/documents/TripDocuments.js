@@ -21,7 +21,7 @@ function DocumentTile({ document: { id, doc_type, storage_key, pages, waiting_ke
         {DOCUMENT_LABELS[doc_type]}
       </Text>
       <Text variant="caption" color={waiting_keys && 'amber'}>
-        {`${pages} ${pages === 1 ? 'page' : 'pages'}${waiting_keys ? ', not sent yet' : ''}`}
+        {waiting_keys ? 'Not sent yet' : `${pages} ${pages === 1 ? 'page' : 'pages'}`}
       </Text>
     </Touchable>
   );

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDay } from '#rules/days';
 import { expiryStatus } from '#rules/expirations';
 import { isAdmin } from '#rules/roles';
 import { useMember } from '../../store/sessionHooks';
-import Pill from '../common/Pill';
-import Row from '../common/Row';
+import IconDisc from '../common/IconDisc';
+import PaperRow from '../documents/PaperRow';
+import ExpiryBadge from './ExpiryBadge';
 
 const ICONS = {
   members: 'card-account-details-outline',
@@ -26,16 +26,15 @@ export default function ExpirationRow({ expiration, today, isLast }) {
   const navigation = useNavigation();
   const member = useMember();
   const { source_table, title, owner, due } = expiration;
-  const status = expiryStatus(due, today);
   return (
-    <Row
-      icon={ICONS[source_table]}
-      tone={status.tone}
+    <PaperRow
+      leading={<IconDisc icon={ICONS[source_table]} tone={expiryStatus(due, today).tone} />}
       title={title}
-      detail={`${owner}\n${formatDay(due)}`}
-      trailing={<Pill {...status} />}
+      detail={owner}
       isLast={isLast}
       onPress={() => navigation.navigate(...screenOf(expiration, member))}
-    />
+    >
+      <ExpiryBadge due={due} today={today} />
+    </PaperRow>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useExpirations, useToday } from '../../store/expirationHooks';
+import { tw } from '../../styles/theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ExpirationRow from './ExpirationRow';
@@ -17,7 +18,7 @@ export default function NextExpirations() {
       title="See all"
       label="See all expirations"
       onPress={() => navigation.navigate('Expirations')}
-      style={{ marginVertical: -10 }}
+      style={tw`-my-2.5`}
     />
   );
   return (

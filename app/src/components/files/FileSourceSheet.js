@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
-import { askForCamera, isCameraDenied, pickFiles } from '../../services/files/filePicker';
+import { askForCamera, isCameraDenied, keepAssets, pickAssets } from '../../services/files/filePicker';
 import { client } from '../../store/client';
-import { showError } from '../../utils/toasts';
+import { showDone, showError } from '../../utils/toasts';
 import Notice from '../common/Notice';
 import OptionRow from '../common/OptionRow';
 import Sheet from '../common/Sheet';
@@ -28,7 +28,9 @@ export default function FileSourceSheet({ visible, title, limit = 1, onClose, on
     const source = chosen.current;
     chosen.current = null;
     if (!source) return;
-    const { files, refused } = await pickFiles(client.workspace, source, limit);
+    const assets = await pickAssets(source, limit);
+    if (assets.length > 2) showDone(`Preparing ${assets.length} pages…`);
+    const { files, refused } = await keepAssets(client.workspace, assets, limit);
     if (refused) showError(refused);
     if (files.length > 0) await onPicked(files);
   }

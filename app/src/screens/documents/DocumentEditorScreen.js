@@ -2,13 +2,17 @@ import { useState } from 'react';
 import { DOCUMENT_LABELS } from '#rules/documents';
 import { pick } from '#rules/objects';
 import { isDriver } from '#rules/roles';
-import Pending from '../../components/common/Pending';
-import Screen from '../../components/common/Screen';
+import PendingScreen from '../../components/common/PendingScreen';
 import DocumentForm from '../../components/documents/DocumentForm';
 import { client } from '../../store/client';
 import { useRecord } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';
 import { useNewId } from '../../utils/useNewId';
+
+const detailsOf = (document) => ({
+  ...pick(document, ['doc_type', 'owner_type', 'owner_id', 'expiry']),
+  storage_keys: [document.storage_key],
+});
 
 function firstGuess(member, trip) {
   if (!trip)
@@ -21,7 +25,7 @@ function firstGuess(member, trip) {
   };
 }
 
-/** Files `pages` as a new document, on the trip `tripId` if given, or in place of those of the document `id`. */
+/** Files `pages` as a new document, on the trip `tripId` if given, or edits the document `id`, whose pages they replace. */
 export default function DocumentEditorScreen({ route }) {
   const { id, tripId, pages } = route.params ?? {};
   const member = useMember();
@@ -31,13 +35,8 @@ export default function DocumentEditorScreen({ route }) {
   const [subject, setSubject] = useState(data);
   if (data && !subject) setSubject(data);
 
-  const title = id ? 'Replace document' : 'New document';
-  if ((id || tripId) && !subject)
-    return (
-      <Screen title={title}>
-        <Pending {...loading} />
-      </Screen>
-    );
+  const title = id ? `${pages ? 'Replace' : 'Edit'} document` : 'New document';
+  if ((id || tripId) && !subject) return <PendingScreen title={title} {...loading} />;
 
   const reference = id ? subject.trip_reference : subject?.reference;
   function save(values) {
@@ -54,7 +53,7 @@ export default function DocumentEditorScreen({ route }) {
       pages={pages}
       isForTrip={Boolean(reference)}
       onSave={save}
-      details={id ? pick(subject, ['doc_type', 'owner_type', 'owner_id', 'expiry']) : firstGuess(member, subject)}
+      details={id ? detailsOf(subject) : firstGuess(member, subject)}
     />
   );
 }

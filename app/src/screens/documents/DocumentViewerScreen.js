@@ -1,14 +1,8 @@
-import Pending from '../../components/common/Pending';
-import Screen from '../../components/common/Screen';
+import PendingScreen from '../../components/common/PendingScreen';
 import DocumentView from '../../components/documents/DocumentView';
 import { useRecord } from '../../store/recordHooks';
 
 export default function DocumentViewerScreen({ route }) {
   const { data: document, ...loading } = useRecord('documents', route.params.id);
-  if (document) return <DocumentView document={document} />;
-  return (
-    <Screen title="Document">
-      <Pending {...loading} />
-    </Screen>
-  );
+  return document ? <DocumentView document={document} /> : <PendingScreen title="Document" {...loading} />;
 }

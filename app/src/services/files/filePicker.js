@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { FILE_EXTENSIONS, PDF } from '#rules/files';
+import { FILE_EXTENSIONS, HEIC, PDF } from '#rules/files';
 import { LIMITS } from '#rules/limits';
 import { Refusal } from '#rules/Refusal';
 import { localFiles } from './localFiles';
@@ -21,13 +21,13 @@ const PICKERS = {
 export const isCameraDenied = async () => (await ImagePicker.getCameraPermissionsAsync()).status === 'denied';
 export const askForCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
-async function readyToSend({ uri, mimeType: mime }) {
+async function readyToSend({ uri, name, mimeType: mime }) {
   if (mime === PDF) return { uri, mime };
   try {
     return { uri: await shrinkPhoto(uri), mime: 'image/jpeg' };
   } catch (cause) {
-    // Most browsers and older Android phones cannot read HEIC, so the server converts it.
-    if (FILE_EXTENSIONS[mime] === 'heic') return { uri, mime };
+    // Most browsers and older Android phones cannot read HEIC, and some cannot name its type. The server converts it.
+    if (FILE_EXTENSIONS[mime] === 'heic' || /\.hei[cf]$/i.test(name)) return { uri, mime: HEIC };
     throw new Refusal(FILE_EXTENSIONS[mime] ? 'file_damaged' : 'file_type_refused', { cause });
   }
 }
@@ -43,12 +43,14 @@ async function keepCopy({ prefix, platform }, asset) {
   return { key, mime };
 }
 
+/** Lets the user choose from `camera`, `photos` or `files`. Not every picker can hold them to the `limit`. */
+export const pickAssets = async (source, limit) => (await PICKERS[source](limit)).assets ?? [];
+
 /**
- * Lets the user choose up to `limit` files from `camera`, `photos` or `files`, and keeps a copy of each under the key
- * that the server will store it by. Resolves to the `files` kept, as `{ key, mime }`, and why any other was `refused`.
+ * Keeps a copy of each under the key that the server will store it by. Resolves to the `files` kept, as
+ * `{ key, mime }`, and why any other was `refused`.
  */
-export async function pickFiles(workspace, source, limit) {
-  const assets = (await PICKERS[source](limit)).assets ?? [];
+export async function keepAssets(workspace, assets, limit) {
   const files = [];
   let refused = assets.length > limit ? new Refusal('too_many_pages') : null;
   // One at a time: a decoded photo takes up to 200 MB.

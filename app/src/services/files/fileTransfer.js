@@ -1,3 +1,4 @@
+import { HEIC } from '#rules/files';
 import { Refusal } from '#rules/Refusal';
 import { localFiles } from './localFiles';
 
@@ -19,6 +20,8 @@ export async function sendFile({ api, prefix }, key) {
     headers: { 'content-type': 'multipart/form-data' },
     timeout: transferTimeout(copy.size),
   });
+  // This device could not read it, so the server's JPEG is the copy to show.
+  if (copy.mime === HEIC) await localFiles.removeWhere(prefix, (name) => name === key);
 }
 
 async function download({ api, prefix }, key, name, link) {

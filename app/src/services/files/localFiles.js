@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { FILE_EXTENSIONS } from '#rules/files';
 
 // In the documents folder, since iOS purges the cache. Addresses are never stored, since an update moves the folder.
@@ -19,8 +21,11 @@ export const localFiles = {
 
   /** A file gets its name only when it is whole. */
   async write(prefix, name, mime, bytes) {
-    folderOf(prefix).create({ intermediates: true, idempotent: true });
-    const partial = new File(folderOf(prefix), `${name}.partial`);
+    const folder = folderOf(prefix);
+    folder.create({ intermediates: true, idempotent: true });
+    // Licenses and medical cards stay out of iCloud. Android's backup is off for the whole app.
+    if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder.uri.replace('file://', ''));
+    const partial = new File(folder, `${name}.partial`);
     partial.write(bytes);
     await partial.move(fileOf(prefix, name, mime), { overwrite: true });
   },

@@ -1,7 +1,7 @@
 import { sendFile, UPLOAD_LANE } from '../../services/files/fileTransfer';
 import { localFiles } from '../../services/files/localFiles';
 import { cancelAllReminders } from '../../services/reminders/reminderScheduler';
-import { keepDocumentsOffline, standingThenNewest, tidyLocalFiles } from '../offlineDocuments';
+import { dropOldFiles, keepDocumentsOffline, standingThenNewest } from '../offlineDocuments';
 
 // Long enough for the server to join 50 pages.
 const JOIN_TIMEOUT = { timeout: 90_000 };
@@ -41,6 +41,6 @@ export const documentFeature = {
     'document.replace': uploadThen((api, { id, ...changes }) => api.patch(`/documents/${id}`, changes, JOIN_TIMEOUT)),
   },
   frames: { 'document.updated': (_document, workspace) => keepDocumentsOffline(workspace) },
-  afterSync: [keepDocumentsOffline, tidyLocalFiles],
+  afterSync: [keepDocumentsOffline, (workspace) => dropOldFiles(workspace).catch(() => {})],
   onSignOut: [({ prefix }) => localFiles.removeWhere(prefix, () => true), cancelAllReminders],
 };
