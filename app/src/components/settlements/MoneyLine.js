@@ -9,7 +9,11 @@ import { lineColor } from './settlementLooks';
 export default function MoneyLine({ amount, mark, isLeftOut, ...line }) {
   return (
     <View>
-      <ValueLine {...line} value={formatMoney(amount)} color={isLeftOut ? 'hint' : lineColor(amount)} />
+      <ValueLine
+        {...line}
+        value={amount && formatMoney(amount)}
+        color={isLeftOut || !amount ? 'hint' : lineColor(amount)}
+      />
       {mark && (
         <View style={tw`flex-row pt-1`}>
           <Pill {...mark} />

@@ -4,6 +4,7 @@ import { dayOf } from '#rules/days';
 import { lastCompletePayWeek, payWeekOf } from '#rules/payWeek';
 import { useCompany } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
+import { useIsWide } from '../../utils/useIsWide';
 import { useNow } from '../../utils/useNow';
 import Chips from '../common/Chips';
 import DateBox from '../forms/DateBox';
@@ -17,6 +18,7 @@ export function usePayWeeks() {
 
 /** A form's `period_start` and `period_end`, with the two usual weeks a tap away. */
 export default function PeriodFields({ form, fault }) {
+  const isWide = useIsWide();
   const { lastWeek, thisWeek } = usePayWeeks();
   const [start, end] = useWatch({ control: form.control, name: ['period_start', 'period_end'] });
   const options = [
@@ -35,12 +37,14 @@ export default function PeriodFields({ form, fault }) {
     <Field form={form} name={name} as={DateBox} label={label} error={fault?.[name]} style={tw`min-w-38 flex-1`} />
   );
   return (
-    <View>
-      <View style={tw`flex-row flex-wrap gap-3`}>
+    <View style={isWide && tw`flex-row items-start gap-3 pb-2`}>
+      <View style={tw.style('flex-row flex-wrap gap-3', isWide && 'flex-1')}>
         {dateField('period_start', 'From')}
         {dateField('period_end', 'To')}
       </View>
-      <Chips label="Pay week" options={options} value={chosen?.value} onChange={choose} />
+      <View style={isWide && tw`pt-6`}>
+        <Chips label="Pay week" options={options} value={chosen?.value} onChange={choose} />
+      </View>
     </View>
   );
 }

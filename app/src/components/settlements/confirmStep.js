@@ -1,7 +1,8 @@
+import { counted } from '#rules/counted';
 import { formatMoney } from '#rules/money';
 import { totalDue } from '#rules/settlementList';
 import { askToConfirm } from '../../utils/askToConfirm';
-import { counted, STATUS_LOOKS } from './settlementLooks';
+import { STATUS_LOOKS } from './settlementLooks';
 
 const STEPS = {
   issue: { verb: 'Issue', icon: STATUS_LOOKS.issued.icon, effect: 'Drivers can see and dispute what is issued.' },

@@ -1,4 +1,4 @@
-import { formatCount, isNegative } from '#rules/money';
+import { isNegative } from '#rules/money';
 
 export const STATUS_LOOKS = {
   draft: { tone: 'grey', icon: 'pencil-outline' },
@@ -10,6 +10,3 @@ export const STATUS_LOOKS = {
 
 export const netColor = (net) => (isNegative(net) ? 'red' : 'action');
 export const lineColor = (amount) => (isNegative(amount) ? 'red' : 'ink');
-
-/** "1 trip", "2 trips". */
-export const counted = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;

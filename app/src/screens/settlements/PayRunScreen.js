@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { counted } from '#rules/counted';
 import { LIMITS } from '#rules/limits';
 import { periodSchema } from '#rules/schemas/settlementSchemas';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -15,7 +16,6 @@ import SelectionBar from '../../components/settlements/payRun/SelectionBar';
 import { usePayRunSelection } from '../../components/settlements/payRun/usePayRunSelection';
 import { periodFaults } from '../../components/settlements/periodFaults';
 import PeriodFields, { usePayWeeks } from '../../components/settlements/PeriodFields';
-import { counted } from '../../components/settlements/settlementLooks';
 import { saveMany, useSettlements } from '../../store/settlementHooks';
 import { tw } from '../../styles/theme';
 import { showDone } from '../../utils/toasts';
@@ -55,9 +55,8 @@ export default function PayRunScreen() {
 
   const header = (
     <View style={tw`gap-3`}>
-      <Card style={tw`gap-1 pb-2`}>
+      <Card style={tw`pb-2`}>
         <PeriodFields form={form} fault={fault} />
-        {hasRows && <SubmitBar form={form} title="Draft anyone missing" variant="link" icon="plus" isLarge={false} />}
       </Card>
       {hasRows && <PayRunSummary settlements={settlements} selected={selection.selected} onSelect={selection.select} />}
     </View>
@@ -72,7 +71,13 @@ export default function PayRunScreen() {
   return (
     <Screen
       title="Pay run"
-      footer={hasRows ? <SelectionBar selection={selection} /> : <SubmitBar form={form} title="Draft all" />}
+      footer={
+        selection.selected.length > 0 ? (
+          <SelectionBar selection={selection} />
+        ) : (
+          <SubmitBar form={form} title="Draft all" variant={hasRows ? 'secondary' : 'primary'} />
+        )
+      }
     >
       <List
         data={settlements}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isDriver, isOffice } from '#rules/roles';
+import { isOffice } from '#rules/roles';
 import BlankSlate from '../../components/common/BlankSlate';
 import FloatingButton from '../../components/common/FloatingButton';
 import List from '../../components/common/List';
@@ -11,7 +11,7 @@ import SettlementFilters from '../../components/settlements/list/SettlementFilte
 import SettlementRow from '../../components/settlements/list/SettlementRow';
 import UnpaidBanner from '../../components/settlements/list/UnpaidBanner';
 import WeeklyNetCard from '../../components/settlements/list/WeeklyNetCard';
-import { useDrivers } from '../../store/recordHooks';
+import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
 import { useMember } from '../../store/sessionHooks';
 import { useSettlements } from '../../store/settlementHooks';
 import { tw } from '../../styles/theme';
@@ -34,8 +34,8 @@ export default function SettlementsScreen({ navigation }) {
   const [filters, setFilters] = useState({});
   const { settlements, hasMore, isKnown, loadMore, error, refetch } = useSettlements(filters);
   const isForOffice = isOffice(member);
-  const isFleet = useDrivers().length > 1 && isForOffice;
-  const payeeId = filters.driver_id ?? (isDriver(member) && !isFleet ? member.id : undefined);
+  const soleDriverId = useSoleDriverId();
+  const payeeId = isForOffice ? (filters.driver_id ?? soleDriverId) : member.id;
 
   const header = (
     <View style={tw`gap-3`}>

@@ -28,7 +28,7 @@ export default function ChangeLines({ changes }) {
                 label={`${verb}: ${fromTo(...sides.map(({ label }) => label))}`}
                 detail={fromTo(...sides.map(({ detail }) => detail))}
                 value={fromTo(...sides.map(({ amount }) => amount && formatMoney(amount))).replace('→ ', '→\u00A0')}
-                color={color}
+                color={change.after ? 'ink' : 'hint'}
               />
             </View>
           </View>

@@ -20,7 +20,8 @@ function linkOf({ receipt_key, trip_id }, trips) {
   return { name: `Trip ${reference}`.trim(), to: ['TripDetail', { id: trip_id }] };
 }
 
-function ItemLine({ item, link, mark }) {
+/** The only line of its kind leaves its amount to the subtotal above it. */
+function ItemLine({ item, link, mark, isAlone }) {
   const navigation = useNavigation();
   const day = formatDay(item.date, 'MMM d');
   const about = itemDetail(item);
@@ -35,7 +36,7 @@ function ItemLine({ item, link, mark }) {
       )}
     </>
   );
-  const line = <MoneyLine label={about || day} detail={detail} amount={item.amount} mark={mark} />;
+  const line = <MoneyLine label={about || day} detail={detail} amount={isAlone ? null : item.amount} mark={mark} />;
   if (!link) return <View style={tw`py-1`}>{line}</View>;
   return (
     <Touchable onPress={() => navigation.navigate(...link.to)} style={tw`min-h-12 justify-center py-1`}>
@@ -61,7 +62,15 @@ export default function ItemsCard({ section, trips, markOf }) {
           </View>
           <View style={tw`pl-9`}>
             <ShowMore records={items} first={10}>
-              {(item) => <ItemLine key={item.id} item={item} link={linkOf(item, trips)} mark={markOf(item.id)} />}
+              {(item) => (
+                <ItemLine
+                  key={item.id}
+                  item={item}
+                  link={linkOf(item, trips)}
+                  mark={markOf(item.id)}
+                  isAlone={items.length === 1}
+                />
+              )}
             </ShowMore>
           </View>
         </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatMoney, isPositive } from '#rules/money';
 import Card from '../../common/Card';
 import StatTiles from '../../common/StatTiles';
+import Text from '../../common/Text';
 import ValueLine from '../../common/ValueLine';
 import { netColor } from '../settlementLooks';
 
@@ -12,9 +13,14 @@ export default function StandingCard({ settlement, breakdown }) {
   const { miles, empty_miles, pay_per_mile, earned, repaid } = breakdown;
   const tiles = [
     {
-      label: empty_miles > 0 ? `Miles, ${formatCount(empty_miles)} empty` : 'Miles',
+      label: 'Miles',
       icon: 'road-variant',
-      value: formatCount(miles),
+      value: (
+        <>
+          {formatCount(miles)}
+          {empty_miles > 0 && <Text variant="caption"> ({formatCount(empty_miles)} empty)</Text>}
+        </>
+      ),
     },
     { label: 'Pay per mile', icon: 'speedometer', value: pay_per_mile ? formatMoney(pay_per_mile) : '—' },
     {
@@ -25,7 +31,7 @@ export default function StandingCard({ settlement, breakdown }) {
       onPress: () => navigate('DriverPay', { id }),
     },
     {
-      label: `${year_to_date.year} net to date`,
+      label: `Net in ${year_to_date.year}`,
       icon: 'calendar-check',
       tone: 'blue',
       value: formatMoney(year_to_date.net),

@@ -5,6 +5,7 @@ import { indexById, pick } from '#rules/objects';
 import { newSettlementSchema, settlementEditSchema } from '#rules/schemas/settlementSchemas';
 import { settlementSheet } from '#rules/settlementSheet';
 import { client } from '../../../store/client';
+import { useCachedRecord } from '../../../store/recordHooks';
 import { useServerData } from '../../../store/serverHooks';
 import { useNewId } from '../../../utils/useNewId';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
@@ -21,6 +22,9 @@ export function useSettlementEditor(settlement, driverId) {
   const { lastWeek } = usePayWeeks();
   const [seenVersion, setSeenVersion] = useState(settlement?.version);
   const isNew = !settlement;
+  // A save whose reply was lost has made the draft all the same, and saving again must then edit it.
+  const created = useCachedRecord('settlements', newId);
+  const storedId = (settlement ?? created)?.id;
 
   const form = useSchemaForm({
     schema: isNew ? newSettlementSchema : settlementEditSchema,
@@ -39,7 +43,7 @@ export function useSettlementEditor(settlement, driverId) {
   const periodFault = periodFaults({ period_start, period_end });
   const isAskable = Boolean(driver_id) && !periodFault;
   const candidates = useServerData(isAskable ? '/settlements/candidates' : null, {
-    params: { driver_id, period_start, period_end, settlement_id: settlement?.id },
+    params: { driver_id, period_start, period_end, settlement_id: storedId },
     topics: TOPICS,
     gcTime: 0,
   });
@@ -52,14 +56,14 @@ export function useSettlementEditor(settlement, driverId) {
     if (!sheet) throw candidates.error ?? new Error('The lines are still loading. Try again in a moment.');
     if (sheet.fault) throw new Error(sheet.fault);
     const body = { ...values, ...sheet.lines };
-    if (isNew) {
-      await client.workspace.save('settlements', (api) => api.post('/settlements', { ...body, id: newId }));
-      navigation.replace('SettlementDetail', { id: newId });
-    } else {
-      const edit = { ...body, version: seenVersion };
-      await client.workspace.save('settlements', (api) => api.patch(`/settlements/${settlement.id}`, edit));
-      navigation.goBack();
-    }
+    const { id, version } = await client.workspace.save('settlements', (api) =>
+      storedId
+        ? api.patch(`/settlements/${storedId}`, { ...body, version: seenVersion })
+        : api.post('/settlements', { ...body, id: newId }),
+    );
+    if (isNew) return navigation.replace('SettlementDetail', { id });
+    setSeenVersion(version);
+    navigation.goBack();
   }
 
   const change = (name, value) => form.setValue(name, value, { shouldDirty: true });

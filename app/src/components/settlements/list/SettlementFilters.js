@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { counted } from '#rules/counted';
 import { SETTLEMENT_STATUSES, STATUS_LABELS } from '#rules/settlementStatus';
 import { useCollection } from '../../../store/recordHooks';
 import { tw } from '../../../styles/theme';
@@ -8,7 +9,6 @@ import Chips from '../../common/Chips';
 import Notice from '../../common/Notice';
 import Text from '../../common/Text';
 import ChoiceSheet from '../../forms/ChoiceSheet';
-import { counted } from '../settlementLooks';
 import { usePayeeOptions } from '../usePayeeOptions';
 
 const ALL_DRIVERS = { value: undefined, label: 'All drivers' };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { counted } from '#rules/counted';
 import { formatMoney } from '#rules/money';
 import { formatPeriod } from '#rules/payWeek';
 import { STATUS_LABELS } from '#rules/settlementStatus';
@@ -8,7 +9,6 @@ import { tw } from '../../../styles/theme';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
 import FlagPills from '../FlagPills';
-import { counted } from '../settlementLooks';
 import StatusBand from '../StatusBand';
 import TotalsLine from '../TotalsLine';
 
@@ -35,7 +35,7 @@ function SettlementRow({ settlement, hasDriver, isWide }) {
           </View>
           <FlagPills flags={flags} />
         </View>
-        <TotalsLine totals={settlement} style={isWide ? tw`w-96` : tw`border-t border-line pt-2`} />
+        <TotalsLine totals={settlement} isInColumns={isWide} style={!isWide && tw`border-t border-line pt-2`} />
       </View>
     </Card>
   );

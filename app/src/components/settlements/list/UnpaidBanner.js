@@ -15,9 +15,9 @@ export default function UnpaidBanner({ driverId }) {
   if (error && !data) return null;
   const { unpaid } = data ?? {};
   const parts = {
-    'In settlements': unpaid?.in_settlements,
-    'Not yet settled': unpaid && sumMoney([unpaid.trips, unpaid.credits]),
-    'To be deducted': unpaid && negateMoney(unpaid.charges),
+    Issued: unpaid?.in_settlements,
+    'Not yet issued': unpaid && sumMoney([unpaid.trips, unpaid.credits]),
+    'To deduct': unpaid && negateMoney(unpaid.charges),
   };
   const shown = (amount) => (amount ? formatMoney(amount) : '…');
   return (

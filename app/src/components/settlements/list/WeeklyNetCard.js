@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatDay } from '#rules/days';
 import { formatMoney } from '#rules/money';
-import { CHARTED_WEEKS, formatPeriod, netByWeek } from '#rules/payWeek';
+import { CHARTED_WEEKS, netByWeek } from '#rules/payWeek';
 import { isOffice } from '#rules/roles';
 import { useCollection } from '../../../store/recordHooks';
 import { useServerData } from '../../../store/serverHooks';
@@ -37,7 +38,7 @@ export default function WeeklyNetCard({ driverId }) {
     <Card style={tw`gap-2 py-3`}>
       <View style={tw`-mr-3 flex-row items-center`}>
         <View aria-live="polite" style={tw`flex-1`}>
-          <Text variant="caption">Net by week · {formatPeriod(week)}</Text>
+          <Text variant="caption">Net, week to {formatDay(week.period_end, 'MMM d')}</Text>
           <Text variant="figure" color={netColor(week.net)}>
             {formatMoney(week.net)}
           </Text>

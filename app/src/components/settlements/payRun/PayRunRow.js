@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { counted } from '#rules/counted';
 import { formatMoney } from '#rules/money';
 import { STATUS_LABELS } from '#rules/settlementStatus';
 import { softShadow, tw } from '../../../styles/theme';
 import Pill from '../../common/Pill';
 import Text from '../../common/Text';
 import FlagPills from '../FlagPills';
-import { counted, netColor, STATUS_LOOKS } from '../settlementLooks';
+import { netColor, STATUS_LOOKS } from '../settlementLooks';
 import TickRow from '../TickRow';
 import TotalsLine from '../TotalsLine';
 
@@ -41,7 +42,7 @@ function PayRunRow({ settlement, isTicked, onToggle, refusal, isWide }) {
             </Text>
           </FlagPills>
         </View>
-        {isWide && <TotalsLine totals={settlement} style={tw`w-76`} />}
+        {isWide && <TotalsLine totals={settlement} isInColumns />}
       </View>
       {Boolean(refusal) && (
         <Text variant="small" color="red" role="alert" style={tw`pt-1`}>

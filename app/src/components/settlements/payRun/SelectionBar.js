@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { counted } from '#rules/counted';
 import { formatMoney } from '#rules/money';
 import { totalDue } from '#rules/settlementList';
 import { tw } from '../../../styles/theme';
@@ -7,7 +8,6 @@ import Text from '../../common/Text';
 import ButtonBar from '../ButtonBar';
 import { confirmStep } from '../confirmStep';
 import PaymentSheet from '../PaymentSheet';
-import { counted } from '../settlementLooks';
 
 /** A button for each step that some of the selection is ready for. */
 export default function SelectionBar({ selection: { selected, readyFor, act } }) {
@@ -25,12 +25,12 @@ export default function SelectionBar({ selection: { selected, readyFor, act } })
   ]
     .filter(({ action }) => readyFor(action).length > 0)
     .map(({ verb, ...button }) => ({ ...button, title: `${verb} ${readyFor(button.action).length}` }));
-  const status = buttons.length > 0 ? `${formatMoney(totalDue(selected))} due` : 'no step for you to take';
+  const status = buttons.length > 0 ? `${formatMoney(totalDue(selected))} due` : 'nothing more for you to do';
 
   return (
     <>
       <Text variant="small" color="muted" style={tw`text-center`}>
-        {selected.length > 0 ? `${selected.length} selected · ${status}` : 'Tick settlements to move them on together'}
+        {selected.length} selected · {status}
       </Text>
       {buttons.length > 0 && <ButtonBar buttons={buttons} />}
       <PaymentSheet

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
+import { counted } from '#rules/counted';
 import { pick } from '#rules/objects';
 import { actionFault } from '#rules/settlementStatus';
 import { useMember } from '../../../store/sessionHooks';
 import { saveMany } from '../../../store/settlementHooks';
 import { showDone, showError } from '../../../utils/toasts';
-import { counted } from '../settlementLooks';
 
 const DONE_WORDS = { issue: 'issued', approve: 'approved', pay: 'marked paid' };
 
