@@ -6,7 +6,7 @@ export const DEFAULT_FREE_MINUTES = 120;
 const LATE_GRACE_MINUTES = 15;
 const BILLING_STEP_MINUTES = 15;
 
-const toWholeMinute = (instant) => `${instant.slice(0, 16)}:00.000Z`;
+export const toWholeMinute = (instant) => `${instant.slice(0, 16)}:00.000Z`;
 
 /** When free time at a stop runs out, or null if the stop earns no detention. */
 export function freeTimeEnd(trip, stop) {

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { toWholeMinute } from '#rules/detention';
 import { indexById } from '#rules/objects';
 import { isOpen } from '#rules/tracking';
 import { inBoardOrder, tripOutlook } from '#rules/tripProgress';
@@ -11,18 +12,21 @@ const FIRST_ROWS = 20;
 const TRIPS_PER_REQUEST = 100;
 const TYPING_PAUSE_MS = 200;
 
-function rememberOutlooks(company, now) {
-  const known = new WeakMap();
-  return (trip) => {
-    if (!known.has(trip)) known.set(trip, tripOutlook(trip, company, now));
-    return known.get(trip);
-  };
+// Shared by all screens, so that opening the board does not plan every open trip again.
+const outlooks = new WeakMap();
+
+function outlookAt(trip, company, minute) {
+  const known = outlooks.get(trip);
+  if (known?.company === company && known.minute === minute) return known.outlook;
+  outlooks.set(trip, { company, minute, outlook: tripOutlook(trip, company, minute) });
+  return outlooks.get(trip).outlook;
 }
 
 /** A function from a trip to its outlook. An unchanged trip gets the same object, so its row is not drawn again. */
 export function useOutlooks(now) {
   const company = useCompany();
-  return useMemo(() => rememberOutlooks(company, now), [company, now]);
+  const minute = toWholeMinute(now);
+  return useCallback((trip) => outlookAt(trip, company, minute), [company, minute]);
 }
 
 export const useHasUnsentChanges = (tripId) =>

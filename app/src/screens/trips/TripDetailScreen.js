@@ -1,20 +1,14 @@
+import { useDeferredValue } from 'react';
 import { isOffice } from '#rules/roles';
-import TripChatButton from '../../components/chat/TripChatButton';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
-import TripDocuments from '../../components/documents/TripDocuments';
-import TripItems from '../../components/items/TripItems';
-import TripPlanCard from '../../components/plan/TripPlanCard';
 import DockClockCard from '../../components/tripDetail/DockClockCard';
 import NextActionBar from '../../components/tripDetail/NextActionBar';
 import TimelineStop from '../../components/tripDetail/TimelineStop';
-import TripDistancesCard from '../../components/tripDetail/TripDistancesCard';
-import TripLoadsCard from '../../components/tripDetail/TripLoadsCard';
-import TripMenu from '../../components/tripDetail/TripMenu';
+import TripSections from '../../components/tripDetail/TripSections';
 import TripStatusCard from '../../components/tripDetail/TripStatusCard';
-import TripPayCard from '../../components/tripPay/TripPayCard';
 import { useStopTaps } from '../../components/trips/useStopTaps';
 import { withRouteTrip } from '../../components/trips/withRouteTrip';
 import { useMemberName } from '../../store/recordHooks';
@@ -30,6 +24,8 @@ function TripDetailScreen({ trip, navigation }) {
   const outlook = useOutlooks(useNow())(trip);
   const taps = useStopTaps(trip);
   const next = outlook?.next;
+  // The stops and the main button answer a tap first, and what lies under them follows.
+  const deferredTrip = useDeferredValue(trip, null);
 
   const goTo = (screen) => () => navigation.navigate(screen, { id: trip.id });
   const footer = trip.driver_id ? (
@@ -58,14 +54,7 @@ function TripDetailScreen({ trip, navigation }) {
             />
           ))}
         </Card>
-        <TripDocuments trip={trip} />
-        <TripChatButton trip={trip} />
-        <TripPlanCard trip={trip} />
-        <TripLoadsCard loads={trip.loads} />
-        <TripDistancesCard trip={trip} />
-        <TripPayCard trip={trip} />
-        <TripItems trip={trip} />
-        <TripMenu trip={trip} />
+        {deferredTrip && <TripSections trip={deferredTrip} />}
       </Scroller>
     </Screen>
   );

@@ -1,0 +1,27 @@
+import { memo } from 'react';
+import TripChatButton from '../chat/TripChatButton';
+import TripDocuments from '../documents/TripDocuments';
+import TripItems from '../items/TripItems';
+import TripPlanCard from '../plan/TripPlanCard';
+import TripPayCard from '../tripPay/TripPayCard';
+import TripDistancesCard from './TripDistancesCard';
+import TripLoadsCard from './TripLoadsCard';
+import TripMenu from './TripMenu';
+
+/** Everything on Trip Detail that lies under the stops. */
+function TripSections({ trip }) {
+  return (
+    <>
+      <TripDocuments trip={trip} />
+      <TripChatButton trip={trip} />
+      <TripPlanCard trip={trip} />
+      <TripLoadsCard loads={trip.loads} />
+      <TripDistancesCard trip={trip} />
+      <TripPayCard trip={trip} />
+      <TripItems trip={trip} />
+      <TripMenu trip={trip} />
+    </>
+  );
+}
+
+export default memo(TripSections);
