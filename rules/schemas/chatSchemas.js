@@ -35,7 +35,6 @@ export const newMessageSchema = z
     conversation_id: uuid(),
     body: optionalText(LIMITS.messageCharacters),
     attachment_key: optional(storageKey),
-    attachment_name: optionalText(255),
   })
   .refine(({ body, attachment_key }) => body || attachment_key, {
     path: ['body'],

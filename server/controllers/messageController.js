@@ -17,10 +17,10 @@ async function ensureMayWrite(db, member, conversation) {
   );
 }
 
-async function attachmentOf(db, member, { attachment_key, attachment_name }) {
+async function attachmentOf(db, member, attachment_key) {
   if (!attachment_key) return {};
   const { mime } = await attachableFile(db, member, attachment_key, 'attachment_key');
-  return { attachment_key, attachment_name, attachment_mime: mime };
+  return { attachment_key, attachment_mime: mime };
 }
 
 function saveReadMark(db, member, conversation, mark, changes) {
@@ -42,7 +42,7 @@ export async function sendMessage({ db, member, body, now }) {
     conversation_id,
     client_id,
     body: body.body,
-    ...(await attachmentOf(db, member, body)),
+    ...(await attachmentOf(db, member, body.attachment_key)),
     sender_id: member.id,
     seq: conversation.message_count + 1,
     sent_at: nextSentAt(conversation, now),

@@ -36,7 +36,6 @@ CREATE TABLE messages (
   body text,
   attachment_key uuid,
   attachment_mime text,
-  attachment_name text,
   sent_at timestamptz(3) NOT NULL,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, conversation_id, sent_at),

@@ -10,7 +10,7 @@ const WHOLE_CONVERSATION = sql`
   id, company_id, kind, trip_id, trip_reference, message_count, readers, active_at, version,
   array_remove(ARRAY[first_member_id, second_member_id], NULL) AS member_ids,
   (SELECT to_json(latest) FROM (
-    SELECT id, conversation_id, seq, sender_id, client_id, body, attachment_key, attachment_mime, attachment_name,
+    SELECT id, conversation_id, seq, sender_id, client_id, body, attachment_key, attachment_mime,
       iso(sent_at) AS sent_at
     FROM messages
     WHERE company_id = conversations.company_id AND conversation_id = conversations.id

@@ -150,8 +150,8 @@ test('an attached file opens for those who may read its message, and nobody can 
   const { hired, chat } = await newPair();
   const { storage_key: attachment_key } = await postFile(dispatcher, await samplePdf());
   await assert.rejects(say(hired, chat, null, { attachment_key }), { status: 400, message: /not available/ });
-  const message = await say(dispatcher, chat, null, { attachment_key, attachment_name: 'Rate con <b>.pdf' });
-  assert.deepEqual([message.attachment_mime, message.attachment_name], ['application/pdf', 'Rate con <b>.pdf']);
+  const message = await say(dispatcher, chat, null, { attachment_key });
+  assert.equal(message.attachment_mime, 'application/pdf');
   assert.ok((await hired.get(`/files/${attachment_key}`)).url);
   await assert.rejects(colleague.get(`/files/${attachment_key}`), { status: 404 });
 });

@@ -6,6 +6,7 @@ import { palette, tw } from '../../styles/theme';
 import { showError } from '../../utils/toasts';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
+import AttachButton from './AttachButton';
 
 const BOX = tw`max-h-30 min-h-12 rounded-3xl border border-outline px-4 py-[11px] font-body text-base text-ink`;
 
@@ -40,6 +41,7 @@ export default function Composer({ conversationId, title }) {
         </Text>
       )}
       <View style={tw`flex-row items-end gap-2`}>
+        <AttachButton conversationId={conversationId} title={title} />
         <View style={tw`flex-1`}>
           {/* A browser's text box does not grow with its text, so an unseen copy of the text sets the height. */}
           <Text aria-hidden style={[BOX, tw`overflow-hidden opacity-0`]}>{`${text} `}</Text>

@@ -1,13 +1,16 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useMemberName } from '../../store/recordHooks';
+import { useIsOffline } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
-import { clockTime } from './chatWording';
+import FileLink from '../files/FileLink';
+import { attachmentLabel, clockTime } from './chatWording';
 
-function deliveryOf({ isRefused, isUnsent }, readerCount, readerName) {
+function deliveryOf({ isRefused, isUnsent, attachment_key }, { readerCount, readerName, isOffline }) {
   if (isRefused) return { icon: 'alert-circle-outline', text: 'Not sent' };
+  if (isUnsent && attachment_key && isOffline) return { icon: 'cloud-off-outline', text: 'Waiting for connection' };
   if (isUnsent) return { icon: 'clock-outline', text: 'Sending…' };
   if (readerCount === 0) return { icon: 'check', text: 'Sent' };
   if (!readerName) return { icon: 'check-all', text: 'Read' };
@@ -18,7 +21,8 @@ function deliveryOf({ isRefused, isUnsent }, readerCount, readerName) {
 /** `day` heads the first message of a day. In a trip's channel, `namedReaderId` is the reader to name. */
 function MessageBubble({ message, isOwn, showsSender, day, readerCount, namedReaderId }) {
   const senderName = useMemberName(message.sender_id);
-  const delivery = deliveryOf(message, readerCount, useMemberName(namedReaderId));
+  const readerName = useMemberName(namedReaderId);
+  const delivery = deliveryOf(message, { readerCount, readerName, isOffline: useIsOffline() });
   const ownFill = message.isRefused ? 'bg-red' : 'bg-action';
   const detailColor = isOwn ? 'white' : 'muted';
 
@@ -40,6 +44,9 @@ function MessageBubble({ message, isOwn, showsSender, day, readerCount, namedRea
             {senderName}
           </Text>
         )}
+        {message.attachment_key && (
+          <FileLink fileKey={message.attachment_key} title={attachmentLabel(message)} style={tw`my-1 h-44 w-44`} />
+        )}
         {Boolean(message.body) && (
           <Text selectable color={isOwn ? 'white' : 'ink'}>
             {message.body}
@@ -51,7 +58,7 @@ function MessageBubble({ message, isOwn, showsSender, day, readerCount, namedRea
           </Text>
           {isOwn && <Icon name={delivery.icon} size={14} color={detailColor} />}
           {isOwn && (
-            <Text variant="caption" color={detailColor} numberOfLines={1} style={tw`shrink`}>
+            <Text variant="caption" color={detailColor} style={tw`shrink`}>
               {delivery.text}
             </Text>
           )}

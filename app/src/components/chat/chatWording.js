@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { daysBetween, dayOf, formatDay } from '#rules/days';
+import { PDF } from '#rules/files';
 
 export const WHO_CAN_READ = 'Dispatchers and admins can read company chats.';
 
@@ -11,8 +12,6 @@ export function dayLabel(instant, today) {
   return ['Today', 'Yesterday'][daysBetween(day, today)] ?? formatDay(day, pattern);
 }
 
-export const isPhoto = ({ attachment_mime }) => attachment_mime.startsWith('image/');
-
-export const attachmentLabel = (message) => (isPhoto(message) ? 'Photo' : (message.attachment_name ?? 'Document'));
+export const attachmentLabel = ({ attachment_mime }) => (attachment_mime === PDF ? 'Document' : 'Photo');
 
 export const messageSummary = (message) => message.body ?? attachmentLabel(message);

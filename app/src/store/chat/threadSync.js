@@ -4,16 +4,7 @@ import { catchUpQuery, withNextMessage, withPage } from './messageThread';
 // About what fits the threads' storage budget. Conversations beyond it are fetched when they are opened.
 const MESSAGES_FETCHED_AHEAD = 5000;
 
-const KEPT_FIELDS = [
-  'seq',
-  'sender_id',
-  'client_id',
-  'sent_at',
-  'body',
-  'attachment_key',
-  'attachment_mime',
-  'attachment_name',
-];
+const KEPT_FIELDS = ['seq', 'sender_id', 'client_id', 'sent_at', 'body', 'attachment_key', 'attachment_mime'];
 
 /** Read state is left out too: it changes later, and is worked out from the conversation's `readers`. */
 const lean = (message) =>

@@ -1,3 +1,4 @@
+import { sendFile, UPLOAD_LANE } from '../../services/files/fileTransfer';
 import { deliverMessage, sendReadMarks } from '../chat/chatSending';
 import { catchUp, latestFirst, receiveMessage, syncThreads } from '../chat/threadSync';
 
@@ -10,6 +11,13 @@ export const chatFeature = {
   },
   outboxKinds: {
     'message.send': { send: ({ id, payload }, workspace) => deliverMessage(workspace, id, payload) },
+    'message.attach': {
+      lane: UPLOAD_LANE,
+      async send({ id, payload }, workspace) {
+        await sendFile(workspace, payload.attachment_key);
+        await deliverMessage(workspace, id, payload);
+      },
+    },
   },
   frames: {
     'message.new': (message, workspace) => receiveMessage(workspace, message),
