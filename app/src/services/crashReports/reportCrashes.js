@@ -1,3 +1,4 @@
+import { loadSentry } from './loadSentry';
 import { scrubEvent } from './scrubEvent';
 
 const ONLY_SCRUBBED_CRASHES = {
@@ -19,8 +20,8 @@ let lastChange = Promise.resolve();
 async function apply(dsn, userId) {
   if (dsn !== activeDsn) {
     await sentry?.close();
-    if (dsn) sentry ??= await import('@sentry/react-native');
-    if (dsn) sentry.init({ dsn, ...ONLY_SCRUBBED_CRASHES });
+    sentry = dsn ? await loadSentry() : null;
+    sentry?.init({ dsn, ...ONLY_SCRUBBED_CRASHES });
     activeDsn = dsn;
   }
   sentry?.setUser(userId ? { id: userId } : null);
