@@ -57,8 +57,7 @@ export function tripOutlook(trip, company, now) {
 
 /** Trouble first, then what is moving and what is waiting, soonest pickup first; then finished trips, latest first. */
 export function inBoardOrder(trips, alertOf) {
-  const compareText = (left, right) => Number(left > right) - Number(left < right);
-  const byPickup = (left, right) => compareText(left.pickup_at, right.pickup_at) || compareText(left.id, right.id);
+  const byPickup = (left, right) => (left.pickup_at + left.id < right.pickup_at + right.id ? -1 : 1);
   const open = trips.filter(isOpen).map((trip) => ({ trip, rank: BOARD_ORDER.indexOf(alertOf(trip) ?? trip.status) }));
   return [
     ...open.sort((left, right) => left.rank - right.rank || byPickup(left.trip, right.trip)).map(({ trip }) => trip),

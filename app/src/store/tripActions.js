@@ -9,12 +9,13 @@ const now = () => client.workspace.platform.clock.now();
 const describeTap = (stop, action, at) => `${TAP_LABELS[action]} ${formatInZone(at, stop.time_zone)}`;
 
 /** The label keeps the place and the time, for a driver whose trip was taken away before the change was sent. */
-const queue = (kind, trip, stop, change, summary) =>
-  client.workspace.enqueue(
-    kind,
-    { trip_id: trip.id, stop_id: stop.id, ...change },
-    `${summary} · ${stop.address} · trip ${trip.reference}`,
-  );
+function queue(kind, trip, stop, change, summary) {
+  const { cache, enqueue } = client.workspace;
+  // Waiting work shows only on cached trips, and this one may have been opened from a search or a link.
+  if (!cache.get('trips')[trip.id]) cache.put('trips', [trip]);
+  const label = `${summary} · ${stop.address} · trip ${trip.reference}`;
+  return enqueue(kind, { trip_id: trip.id, stop_id: stop.id, ...change }, label);
+}
 
 export const queueTap = (trip, { stop, action }) =>
   queue('stop.tap', trip, stop, { action }, describeTap(stop, action, now()));

@@ -40,6 +40,7 @@ export default function HomeScreen({ navigation }) {
       <Scroller canRefresh hasFloatingButton={hasNewTripButton}>
         {trips.length > 0 ? <HomeTiles trips={trips} now={now} onSeeTrips={seeTrips} /> : <NoTrips />}
         {active && <ActiveTripBanner key={active.id} trip={active} outlook={outlookOf(active)} onOpen={openTrip} />}
+        <NextExpirations />
         {shown.length > 0 && (
           <View style={tw`-mb-2 flex-row items-center justify-between`}>
             <Text variant="heading" role="heading">
@@ -51,7 +52,6 @@ export default function HomeScreen({ navigation }) {
         {shown.map((trip) => (
           <TripCard key={trip.id} trip={trip} outlook={outlookOf(trip)} onOpen={openTrip} />
         ))}
-        <NextExpirations />
         <PasskeyOffer />
       </Scroller>
       {hasNewTripButton && (
