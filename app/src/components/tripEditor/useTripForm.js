@@ -26,6 +26,7 @@ const saveTrip = (request) => client.workspace.save('trips', request);
 export function useTripForm({ trip, start, draft: { keep, drop } }) {
   const navigation = useNavigation();
   const wasSent = useRef(false);
+  const isSaved = useRef(false);
   const baseRef = useRef(start.base);
   const { id } = start;
 
@@ -43,24 +44,25 @@ export function useTripForm({ trip, start, draft: { keep, drop } }) {
     async onSubmit(body) {
       const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), baseRef.current) : saveNew(body));
       if (!saved) return;
+      isSaved.current = true;
       await drop();
       if (trip) navigation.popTo('TripDetail', { id });
       else navigation.replace('TripDetail', { id });
     },
   });
 
-  const { subscribe, getValues, isSaving } = form;
+  const { subscribe, getValues } = form;
   useEffect(() => {
-    const isChanged = () => differingFields(getValues(), baseRef.current).length > 0;
+    const hasDraft = () => !isSaved.current && differingFields(getValues(), baseRef.current).length > 0;
     const stopKeeping = subscribe({
       formState: { values: true },
-      callback: () => (isChanged() ? keep({ id, base: baseRef.current, values: getValues() }) : drop()),
+      callback: () => (hasDraft() ? keep({ id, base: baseRef.current, values: getValues() }) : drop()),
     });
     const stopTelling = navigation.addListener('beforeRemove', () => {
-      if (isChanged() && !isSaving.current) showDone('Not saved yet. Your draft is kept on this device.');
+      if (hasDraft()) showDone('Not saved yet. Your draft is kept on this device.');
     });
     return () => [stopKeeping, stopTelling].forEach((stop) => stop());
-  }, [subscribe, getValues, isSaving, navigation, keep, drop, id]);
+  }, [subscribe, getValues, navigation, keep, drop, id]);
   useLiveBase(form, trip, baseRef);
 
   return form;
