@@ -58,12 +58,12 @@ test('a backup is taken while the server runs, is private, and overwrites nothin
 });
 
 test('a newer or damaged backup is refused, and nothing is written', async () => {
-  const bytes = await readFile(backup);
+  const [bytes, before] = [await readFile(backup), await readdir(target.env.DATA_DIR)];
   await writeFile(`${backup}.cut`, bytes.subarray(0, -20));
   await assert.rejects(restore(`${backup}.cut`), { stderr: /could not be unpacked/ });
   await assert.rejects(restore(await withManifest({ backup_format: 2 })), { stderr: /newer release/ });
   await assert.rejects(restore(await withManifest({ database_format: 999 })), { stderr: /newer release/ });
-  assert.deepEqual(await readdir(target.env.DATA_DIR), []);
+  assert.deepEqual(await readdir(target.env.DATA_DIR), before);
 });
 
 test('a restore gives back every record and file, and phones stay signed in', async () => {
