@@ -10,7 +10,7 @@ import { chooseFiles } from './support/chooseFiles.js';
 const inDays = (count) => shiftDay(dayInZone(new Date().toISOString(), 'America/Chicago'), count);
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 
-test('a document added with no signal waits, arrives once, and can be renewed, shared and deleted', async ({
+test('a document added with no signal waits, arrives once, and can be renewed, corrected, shared and deleted', async ({
   server,
   openApp,
 }) => {
@@ -43,9 +43,14 @@ test('a document added with no signal waits, arrives once, and can be renewed, s
   await button(office, 'Save document').click();
   await expect(button(page, /Insurance.*Valid/s)).toBeVisible();
 
+  await button(office, 'Edit').click();
+  await choice(office, 'Inspection').click();
+  await button(office, 'Save document').click();
+  await expect(button(page, /Inspection.*Valid/s)).toBeVisible();
+
   const download = office.waitForEvent('download');
   await button(office, 'Share').click();
-  expect((await download).suggestedFilename()).toBe('Insurance - Truck 12.jpg');
+  expect((await download).suggestedFilename()).toBe('Inspection - Truck 12.jpg');
   const shared = await readFile(await (await download).path());
   expect(await sharp(shared).metadata()).toMatchObject({ width: 1500, height: 2000 });
   const [{ storage_key }] = (await admin.get('/documents')).items;

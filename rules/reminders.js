@@ -1,12 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
-import { shiftDay } from './days.js';
+import { dayOf, shiftDay } from './days.js';
 import { groupBy } from './objects.js';
 
-export const REMINDER_OFFSETS = [30, 7, 0];
+const REMINDER_OFFSETS = [30, 7, 0];
 
 // iOS keeps this many pending notifications and drops the rest.
 const MAX_PENDING = 64;
 const LINES_SHOWN = 4;
+
+// The soonest dates from yesterday on fill every pending place, and a date more than 30 later cannot displace them.
+const DATES_IN_REACH = 2 + MAX_PENDING + Math.max(...REMINDER_OFFSETS);
 
 /** 09:00 on a day by this device's clock, in milliseconds. */
 const nineOn = (day) => parseISO(`${day}T09:00`).getTime();
@@ -25,10 +28,13 @@ function wordingOf(items) {
  * can come twice in a day or be jumped over, and the promised time is what keeps each reminder to exactly once.
  */
 export function planReminders(expirations, now, promised = {}) {
-  const due = [...groupBy(expirations, (item) => item.due)].flatMap(([expiry, items]) =>
+  const byDate = groupBy(expirations, (item) => item.due);
+  const yesterday = shiftDay(dayOf(now), -1);
+  const dates = [...byDate.keys()].filter((date) => date >= yesterday).sort();
+  const due = dates.slice(0, DATES_IN_REACH).flatMap((expiry) =>
     REMINDER_OFFSETS.flatMap((offset) => {
       const day = shiftDay(expiry, -offset);
-      return items.map(({ label }) => ({ label, offset, day }));
+      return byDate.get(expiry).map(({ label }) => ({ label, offset, day }));
     }),
   );
   return [...groupBy(due, (item) => item.day)]

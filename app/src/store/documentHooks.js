@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { OWNER_TABLES, ownerName } from '#rules/documents';
+import { ownerName, ownerOf } from '#rules/documents';
 import { LIMITS } from '#rules/limits';
 import { indexById } from '#rules/objects';
 import { client } from './client';
@@ -19,7 +19,7 @@ export function useTripDocuments(tripId) {
   }, [data, cached, tripId]);
 }
 
-export const useOwnerName = ({ owner_type, owner_id }) =>
-  useStore(client.stores.records, (records) => ownerName(owner_type, records[OWNER_TABLES[owner_type]]?.[owner_id]));
+export const useOwnerName = (document) =>
+  useStore(client.stores.records, (records) => ownerName(document.owner_type, ownerOf(document, records)));
 
 export const useUploadStatus = () => (useIsOffline() ? 'Waiting for connection' : 'Uploading…');

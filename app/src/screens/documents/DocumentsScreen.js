@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { OWNER_LABELS } from '#rules/documents';
+import { OWNER_LABELS, ownerName, ownerOf } from '#rules/documents';
 import { groupBy } from '#rules/objects';
 import BlankSlate from '../../components/common/BlankSlate';
 import Chips from '../../components/common/Chips';
@@ -13,7 +13,7 @@ import DocumentRow from '../../components/documents/DocumentRow';
 import { useNewPages } from '../../components/documents/useNewPages';
 import WaitingUploads from '../../components/documents/WaitingUploads';
 import FileSourceSheet from '../../components/files/FileSourceSheet';
-import { useToday } from '../../store/expirationHooks';
+import { useFleet, useToday } from '../../store/expirationHooks';
 import { standingThenNewest } from '../../store/offlineDocuments';
 import { useCollection } from '../../store/recordHooks';
 import { useHasSynced, useIsOffline } from '../../store/sessionHooks';
@@ -24,22 +24,28 @@ const FILTERS = [
   ...Object.entries(OWNER_LABELS).map(([value, label]) => ({ value, label })),
 ];
 
-/** Each owner type's heading, followed by its documents. */
-function groupedRows(documents, filter) {
+const alphabet = new Intl.Collator('en', { numeric: true });
+
+/** Each owner type's heading, then its papers by owner, then its trips' paperwork. */
+function groupedRows(documents, fleet, filter) {
+  const nameOf = (document) => ownerName(document.owner_type, ownerOf(document, fleet));
+  const byOwner = (left, right) => (left.trip_id || right.trip_id ? 0 : alphabet.compare(nameOf(left), nameOf(right)));
+  const inOrder = (left, right) => byOwner(left, right) || standingThenNewest(left, right);
   const groups = groupBy(documents, (document) => document.owner_type);
   return Object.entries(OWNER_LABELS)
     .filter(([type]) => groups.has(type) && (filter ?? type) === type)
-    .flatMap(([type, heading]) => [{ id: type, heading }, ...groups.get(type).sort(standingThenNewest)]);
+    .flatMap(([type, heading]) => [{ id: type, heading }, ...groups.get(type).sort(inOrder)]);
 }
 
 export default function DocumentsScreen({ navigation }) {
   const documents = useCollection('documents');
+  const fleet = useFleet();
   const today = useToday();
   const hasSynced = useHasSynced();
   const isOffline = useIsOffline();
   const [filter, setFilter] = useState(null);
   const [add, sheet] = useNewPages();
-  const rows = useMemo(() => groupedRows(documents, filter), [documents, filter]);
+  const rows = useMemo(() => groupedRows(documents, fleet, filter), [documents, fleet, filter]);
 
   const renderRow = ({ item }) =>
     item.heading ? (
