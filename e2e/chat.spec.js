@@ -129,7 +129,7 @@ test('a photo and a document picked with no signal are sent later, and open for 
   await expect(bubbles(cab, 'Waiting for connection')).toHaveCount(2);
   await cab.goOnline();
 
-  await expect(button(office, 'Open Document').locator('img')).toBeAttached();
+  for (const page of [office, cab]) await expect(button(page, 'Open Document').locator('img')).toBeAttached();
   await expect(bubbles(cab, 'Read')).toHaveCount(2);
   await button(office, 'Open Photo').click();
   await expect(office.getByRole('img', { name: 'Photo' }).first()).toBeVisible();

@@ -45,7 +45,13 @@ function MessageBubble({ message, isOwn, showsSender, day, readerCount, namedRea
           </Text>
         )}
         {message.attachment_key && (
-          <FileLink fileKey={message.attachment_key} title={attachmentLabel(message)} style={tw`my-1 h-44 w-44`} />
+          <FileLink
+            // The server draws a PDF's thumbnail, so it is asked for again once the file is there.
+            key={message.isUnsent ? 'waiting' : 'sent'}
+            fileKey={message.attachment_key}
+            title={attachmentLabel(message)}
+            style={tw`my-1 h-44 w-44`}
+          />
         )}
         {Boolean(message.body) && (
           <Text selectable color={isOwn ? 'white' : 'ink'}>
