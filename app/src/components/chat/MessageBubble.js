@@ -50,7 +50,7 @@ function MessageBubble({ message, isOwn, showsSender, day, readerCount, namedRea
             key={message.isUnsent ? 'waiting' : 'sent'}
             fileKey={message.attachment_key}
             title={attachmentLabel(message)}
-            style={tw`my-1 h-44 w-44`}
+            style={tw`my-1 h-56 w-44 self-center`}
           />
         )}
         {Boolean(message.body) && (
