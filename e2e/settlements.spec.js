@@ -92,6 +92,16 @@ test('a dispute, its answer and the approval reach the other browser live', asyn
   await button(cab, 'Send dispute').click();
 
   await expect(text(office, 'That fuel went on my own card')).toBeVisible();
+  await button(office, 'Reply').click();
+  await field(office, 'Your reply').fill('It is on our statement');
+  await button(office, 'Send reply').click();
+  await expect(text(cab, 'No figure has changed')).toBeVisible();
+  await button(cab, 'Dispute').click();
+  await field(cab, 'What is wrong?').fill('Look at the card number');
+  await tickBox(cab, /Love's/).click();
+  await button(cab, 'Send dispute').click();
+
+  await expectStatus(office, 'Disputed');
   await button(office, 'Edit').click();
   await tickBox(office, /Love's.*Disputed line/).click();
   await field(office, 'Note to the driver').fill('So it did. Sorry!');

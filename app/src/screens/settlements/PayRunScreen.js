@@ -24,6 +24,9 @@ import { useSchemaForm } from '../../utils/useSchemaForm';
 
 const HINT = 'Draft all makes a settlement for every driver with anything waiting. Running it twice changes nothing.';
 
+const names = new Intl.Collator('en', { numeric: true });
+const byName = (left, right) => names.compare(left.driver_name, right.driver_name);
+
 /** Every settlement that ends in a period, by driver. All pages are fetched, so that the totals are whole. */
 function useSettlementsEndingIn(from, to, isValid) {
   const params = useMemo(() => (isValid ? { from, to, limit: LIMITS.recordsPerPage } : null), [from, to, isValid]);
@@ -31,10 +34,7 @@ function useSettlementsEndingIn(from, to, isValid) {
   useEffect(() => {
     if (hasMore) loadMore();
   }, [hasMore, loadMore]);
-  const byDriver = useMemo(
-    () => [...settlements].sort((left, right) => left.driver_name.localeCompare(right.driver_name)),
-    [settlements],
-  );
+  const byDriver = useMemo(() => [...settlements].sort(byName), [settlements]);
   return { ...list, settlements: byDriver };
 }
 

@@ -24,10 +24,16 @@ import { tw } from '../../styles/theme';
 
 const OVERTAKEN = 'Someone changed this settlement while you had it open. Check its lines before you save.';
 
-function Lines({ editor: { isAskable, candidates, sheet, tick }, disputedIds = [], onEdit }) {
+function Lines({ editor: { isAskable, periodFault, candidates, sheet, tick }, disputedIds = [], onEdit }) {
   if (!isAskable) {
-    const hint = 'Their delivered trips and waiting items are filled in for you.';
-    return <BlankSlate icon="account-cash-outline" title="Choose a driver and a period" hint={hint} />;
+    const hint = 'Delivered trips and waiting items are then filled in for you.';
+    return (
+      <BlankSlate
+        icon="account-cash-outline"
+        title={periodFault ? 'Check the period' : 'Choose a driver'}
+        hint={hint}
+      />
+    );
   }
   if (!sheet) return <Pending error={candidates.error} refetch={candidates.refetch} />;
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { indexById, pick } from '#rules/objects';
+import { invalidFields } from '#rules/Refusal';
 import { newSettlementSchema, settlementEditSchema } from '#rules/schemas/settlementSchemas';
 import { settlementSheet } from '#rules/settlementSheet';
 import { client } from '../../../store/client';
@@ -53,6 +54,7 @@ export function useSettlementEditor(settlement, driverId) {
   );
 
   async function save(values) {
+    if (periodFault) throw invalidFields(periodFault);
     if (!sheet) throw candidates.error ?? new Error('The lines are still loading. Try again in a moment.');
     if (sheet.fault) throw new Error(sheet.fault);
     const body = { ...values, ...sheet.lines };
