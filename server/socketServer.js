@@ -5,7 +5,8 @@ import { CLOSE_AND_RESYNC } from '#rules/protocol';
 import { Refusal } from '#rules/Refusal';
 import { admitCaller, runUseCase } from './middleware/useCaseRunner.js';
 import { ROUTE_TABLE } from './routes/routeTable.js';
-import { createBroadcaster, sendFrame } from './services/realtime/broadcaster.js';
+import { createBroadcaster } from './services/realtime/broadcaster.js';
+import { encodeFrame, sendFrames } from './services/realtime/frames.js';
 import { asRefusal } from './utils/asRefusal.js';
 import { ensure, found } from './utils/guards.js';
 
@@ -25,18 +26,19 @@ function readFrame(bytes) {
   }
 }
 
-async function answerFrame(services, socket, claims, bytes) {
+async function answerFrame(services, listener, claims, bytes) {
+  const reply = (type, data) => sendFrames(listener, [encodeFrame(type, data)]);
   let client_id;
   try {
     const { type, data } = readFrame(bytes);
     client_id = typeof data?.client_id === 'string' ? data.client_id : undefined;
     await services.allowance.spend(claims);
-    if (type === 'ping') return sendFrame(socket, 'pong', {});
+    if (type === 'ping') return reply('pong', {});
     const result = await runUseCase(services, found(EVENTS.get(type)), claims, () => ({ body: data }));
-    if (client_id) sendFrame(socket, 'message.ack', { ...result, client_id });
+    if (client_id) reply('message.ack', { ...result, client_id });
   } catch (error) {
     const refusal = asRefusal(error, services.logger);
-    sendFrame(socket, 'message.error', { client_id, error: refusal, status: refusal.status });
+    reply('message.error', { client_id, error: refusal, status: refusal.status });
   }
 }
 
@@ -52,7 +54,8 @@ function dropWhenSilent(socket) {
   socket.once('close', () => clearInterval(heartbeat));
 }
 
-function serve(services, socket, claims) {
+function serve(services, listener, claims) {
+  const { socket } = listener;
   const expiry = setTimeout(() => socket.close(CLOSE_AND_RESYNC), claims.exp * 1000 - Date.now());
   const inTurn = pLimit(1);
   dropWhenSilent(socket);
@@ -60,7 +63,7 @@ function serve(services, socket, claims) {
   socket.on('error', () => socket.terminate());
   socket.on('message', (bytes) => {
     if (inTurn.pendingCount >= MAX_WAITING_FRAMES) socket.close(POLICY_VIOLATION);
-    else inTurn(answerFrame, services, socket, claims, bytes);
+    else inTurn(answerFrame, services, listener, claims, bytes);
   });
 }
 
@@ -85,8 +88,9 @@ export async function attachSocketServer(httpServer, services) {
         ({ member } = await database.transaction((db) => admitCaller(db, 'member', claims)));
       } while (changesBefore !== broadcaster.accessChanges());
       sockets.handleUpgrade(request, connection, head, (socket) => {
-        broadcaster.add({ socket, member, sessionId: claims.sid });
-        serve(services, socket, claims);
+        const listener = { socket, connection, member, sessionId: claims.sid };
+        broadcaster.add(listener);
+        serve(services, listener, claims);
       });
     } catch (error) {
       const { status } = asRefusal(error, logger);

@@ -1,35 +1,34 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { groupBy, indexById } from '#rules/objects';
 import { CLOSE_AND_RESYNC } from '#rules/protocol';
-import { isOffice } from '#rules/roles';
 import { asRefusal } from '../../utils/asRefusal.js';
+import { frameMaker, sendFrames } from './frames.js';
 import { TOPICS } from './topics.js';
 
 // Loading a pay run's changes a slice at a time lets requests use the database in between.
 const CHANGES_PER_BATCH = 200;
+// A lone change goes out at once. Those that follow closely share their queries and writes.
+const GATHER_MS = 20;
 
-const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
-
-/** A reader that has fallen this far behind is dropped, and fetches afresh when it comes back. */
-export function sendFrame(socket, type, data) {
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else socket.send(JSON.stringify({ type, data }));
-}
-
-function tell({ socket, member }, { topic, id, formerly }, record) {
-  const { seenBy, event = `${topic}.updated` } = TOPICS[topic];
-  const visible = record && seenBy(member, record);
-  if (visible) sendFrame(socket, event, visible);
-  else if (formerly.includes(member.id) || (!record && isOffice(member))) sendFrame(socket, `${topic}.removed`, { id });
+async function loadRecords(db, changes) {
+  const records = {};
+  for (const [topic, group] of groupBy(changes, (change) => change.topic)) {
+    const ids = group.map(({ id }) => id);
+    records[topic] = indexById(await TOPICS[topic].load(db, ids));
+  }
+  return records;
 }
 
 /** Sends committed changes, in order, to the sockets of those who may see them. */
 export function createBroadcaster({ database, logger }) {
-  const listenersByCompany = new Map();
+  // Company id → member id → the listeners on each of that member's devices.
+  const audiences = new Map();
   const queue = [];
   let draining = null;
   let accessChanges = 0;
 
-  const everyListener = () => [...listenersByCompany.values()].flatMap((listeners) => [...listeners]);
+  const listenersIn = (audience) => [...audience.values()].flatMap((devices) => [...devices]);
+  const everyListener = () => [...audiences.values()].flatMap(listenersIn);
   const resync = (listeners) => listeners.forEach(({ socket }) => socket.close(CLOSE_AND_RESYNC));
 
   function recheckAccess(listeners) {
@@ -37,43 +36,43 @@ export function createBroadcaster({ database, logger }) {
     resync(listeners);
   }
 
-  async function deliver(companyId, changes) {
-    const listeners = listenersByCompany.get(companyId);
-    if (!listeners) return;
-    const records = await database.inCompany(companyId, async (db) => {
-      const loaded = {};
-      for (const [topic, group] of groupBy(changes, (change) => change.topic)) {
-        const ids = group.map(({ id }) => id);
-        loaded[topic] = indexById(await TOPICS[topic].load(db, ids));
-      }
-      return loaded;
-    });
-    for (const change of changes) {
-      for (const listener of listeners) tell(listener, change, records[change.topic][change.id]);
+  async function deliver(companyId, changes, audience) {
+    const records = await database.inCompany(companyId, (db) => loadRecords(db, changes));
+    const makers = changes.map((change) => frameMaker(change, records[change.topic][change.id]));
+    for (const devices of audience.values()) {
+      // A change of rights closes all of a member's sockets, so the open ones agree on who the member is.
+      const open = [...devices].filter(({ socket }) => socket.readyState === socket.OPEN);
+      const frames = open.length > 0 ? makers.map((frameFor) => frameFor(open[0].member)).filter(Boolean) : [];
+      if (frames.length > 0) for (const listener of open) sendFrames(listener, frames);
     }
   }
 
   async function drain() {
     while (queue.length > 0) {
       for (const [companyId, changes] of groupBy(queue.splice(0, CHANGES_PER_BATCH), (change) => change.company_id)) {
-        await deliver(companyId, changes).catch((error) => {
+        const audience = audiences.get(companyId);
+        if (!audience) continue;
+        await deliver(companyId, changes, audience).catch((error) => {
           asRefusal(error, logger);
-          resync([...(listenersByCompany.get(companyId) ?? [])]);
+          resync(listenersIn(audience));
         });
       }
+      await pause(queue.length < CHANGES_PER_BATCH ? GATHER_MS : 0);
     }
     draining = null;
   }
 
   return {
-    /** A listener is `{ socket, member, sessionId }`. It is dropped when its socket closes. */
+    /** A listener is `{ socket, connection, member, sessionId }`. It is dropped when its socket closes. */
     add(listener) {
-      const companyId = listener.member.company_id;
-      const listeners = listenersByCompany.get(companyId) ?? new Set();
-      listenersByCompany.set(companyId, listeners.add(listener));
+      const { company_id, id } = listener.member;
+      const audience = audiences.get(company_id) ?? new Map();
+      const devices = audience.get(id) ?? new Set();
+      audiences.set(company_id, audience.set(id, devices.add(listener)));
       listener.socket.once('close', () => {
-        listeners.delete(listener);
-        if (listeners.size === 0) listenersByCompany.delete(companyId);
+        devices.delete(listener);
+        if (devices.size === 0) audience.delete(id);
+        if (audience.size === 0) audiences.delete(company_id);
       });
     },
 
