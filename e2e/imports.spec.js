@@ -4,7 +4,7 @@ import { button, confirm, expect, test, text } from './support/fixtures.js';
 
 async function openImport({ server, openApp }) {
   const admin = await ownerOperator(server.url);
-  for (const name of ['Sample Alpha', 'José Sample']) await hire(admin, 'driver', name);
+  for (const name of ['Marta Okoye', 'José Duarte']) await hire(admin, 'driver', name);
   const page = await openApp(admin, 'import');
   async function pick(content) {
     const chooser = page.waitForEvent('filechooser');
@@ -24,7 +24,7 @@ test('the office imports three providers, assigns a tag once, and charges nothin
   await pick(EFS);
   await expect(text(page, '−$1,981.64')).toBeVisible();
   await page
-    .getByRole('group', { name: 'What does José Sample pay for?' })
+    .getByRole('group', { name: 'What does José Duarte pay for?' })
     .getByRole('checkbox', { name: 'Other' })
     .click();
   await page.getByRole('radio', { name: 'All rows 6' }).click();
@@ -42,8 +42,8 @@ test('the office imports three providers, assigns a tag once, and charges nothin
   await button(page, 'Import another file').click();
   await pick(EZPASS);
   await expect(text(page, '−$164.15')).toBeVisible();
-  await button(page, 'Assign 00900000101').click();
-  await choose(page, 'Sample Alpha');
+  await button(page, 'Assign 00441735201').click();
+  await choose(page, 'Marta Okoye');
   await button(page, 'Save 3 charges').click();
 
   await button(page, 'Import another file').click();
@@ -58,7 +58,7 @@ test('the office imports three providers, assigns a tag once, and charges nothin
 
 test('an unknown layout is asked about, and a save whose reply is lost charges once', async ({ server, openApp }) => {
   const { page, pick, waiting } = await openImport({ server, openApp });
-  await pick('When,Driver,Amount\n11/02/2026,"Alpha, Sample",$12.50\n11/03/2026,Sample Alpha,n/a');
+  await pick('When,Driver,Amount\n11/02/2026,"Okoye, Marta",$12.50\n11/03/2026,Marta Okoye,n/a');
   await expect(text(page, 'No column was recognised as the date.')).toBeVisible();
   await button(page, 'Date: Choose').click();
   await choose(page, /When/);

@@ -13,6 +13,11 @@ export const importErrors = {
     413,
     `This file is over the limit of ${formatCount(LIMITS.importRows)} rows. Export a shorter period.`,
   ],
+  import_too_wide: [
+    413,
+    ({ cells }) =>
+      `This workbook spreads over the limit of ${formatCount(cells)} cells. Delete any stray cells far from the table.`,
+  ],
   import_unpacks_hugely: [
     413,
     ({ megabytes }) => `This workbook unpacks to over the limit of ${megabytes} MB. Save it as CSV.`,

@@ -1,5 +1,5 @@
 import { groupBy } from '../objects.js';
-import { sumMoney } from '../money.js';
+import { divideMoney, sumMoney } from '../money.js';
 
 // The office's say over a preview. The app applies it as they tap, and the server again as it saves.
 
@@ -11,41 +11,62 @@ export const NO_CHOICES = {
   left_out_drivers: [],
 };
 
-export const lineHolder = (line) => `line:${line}`;
+const LINE = 'line:';
+
+export const lineHolder = (line) => `${LINE}${line}`;
 
 /** Whether the office can still decide a row's fate. */
 export const isOpen = (row) => row.state === 'new' || row.state === 'unmatched' || row.left_out !== undefined;
 
-/** A truck changes hands, so an answer about a unit fills its gaps and never overrules the trips. */
-function chosenDriver(row, { assignments, driver_id }) {
-  const ofHolder = row.driver_id && row.holder.startsWith('unit:') ? undefined : assignments[row.holder];
-  const assigned = assignments[lineHolder(row.line)] ?? ofHolder;
-  if (assigned) return { driver_id: assigned, matched_by: 'choice', warning: undefined };
-  return driver_id && !row.driver_id ? { driver_id, matched_by: 'default' } : null;
-}
+const FATES = {
+  by_office: { state: 'skipped', left_out: 'by_office', reason: 'Left out.' },
+  company_pays: { state: 'skipped', left_out: 'company_pays', reason: 'The company pays this.' },
+  unmatched: { state: 'unmatched', left_out: undefined },
+  new: { state: 'new', left_out: undefined, reason: undefined },
+};
 
-/** `charged_kinds` holds, by driver id, the kinds that they pay for. A driver who is not in it pays for all. */
+const fateName = (row) => row.left_out ?? row.state;
+
+/**
+ * `charged_kinds` holds, by driver id, the kinds that they pay for. A driver who is not in it pays for all.
+ * This runs over every row at every tap, so a row that the choices leave as it is comes back itself, not a copy.
+ */
 export function applyChoices(rows, choices) {
-  const leftOutLines = new Set(choices.left_out_lines);
+  const [leftOutLines, leftOutDrivers] = [new Set(choices.left_out_lines), new Set(choices.left_out_drivers)];
+  const byHolder = new Map(Object.entries(choices.assignments));
+  const ofLines = [...byHolder].filter(([holder]) => holder.startsWith(LINE));
+  const byLine = new Map(ofLines.map(([holder, driverId]) => [Number(holder.slice(LINE.length)), driverId]));
 
-  function fateOf({ line, kind, driver_id, reason }) {
-    if (leftOutLines.has(line) || choices.left_out_kinds.includes(kind) || choices.left_out_drivers.includes(driver_id))
-      return { state: 'skipped', left_out: 'by_office', reason: 'Left out.' };
-    if (!driver_id) return { state: 'unmatched', left_out: undefined, reason };
-    if (choices.charged_kinds[driver_id]?.includes(kind) === false)
-      return { state: 'skipped', left_out: 'company_pays', reason: 'The company pays this.' };
-    return { state: 'new', left_out: undefined, reason: undefined };
+  /** A truck changes hands, so an answer about a unit fills its gaps and never overrules the trips. */
+  function withDriver(row) {
+    const ofHolder = row.driver_id && row.holder.startsWith('unit:') ? undefined : byHolder.get(row.holder);
+    const assigned = byLine.get(row.line) ?? ofHolder;
+    if (assigned) return { ...row, driver_id: assigned, matched_by: 'choice', warning: undefined };
+    return choices.driver_id && !row.driver_id ? { ...row, driver_id: choices.driver_id, matched_by: 'default' } : row;
+  }
+
+  function fateOf({ line, kind, driver_id }) {
+    if (leftOutLines.has(line) || choices.left_out_kinds.includes(kind) || leftOutDrivers.has(driver_id))
+      return 'by_office';
+    if (!driver_id) return 'unmatched';
+    return choices.charged_kinds[driver_id]?.includes(kind) === false ? 'company_pays' : 'new';
   }
 
   return rows.map((row) => {
     if (!isOpen(row)) return row;
-    const assigned = Object.assign({}, row, chosenDriver(row, choices));
-    return Object.assign(assigned, fateOf(assigned));
+    const assigned = withDriver(row);
+    const fate = fateOf(assigned);
+    return assigned === row && fate === fateName(row) ? row : { ...assigned, ...FATES[fate] };
   });
 }
 
 const sumOf = (rows) => sumMoney(rows.map((row) => row.amount));
-export const tally = (rows) => ({ count: rows.length, amount: sumOf(rows) });
+
+/** Whole cents add up exactly, and many times faster than decimals: the largest file stays far below 2 ** 53. */
+export function tally(rows) {
+  const cents = rows.reduce((sum, { amount }) => sum + Math.round(amount * 100), 0);
+  return { count: rows.length, amount: divideMoney(cents, 100) };
+}
 
 /** `total` is the file's charges; `to_charge`, `duplicate`, `unmatched` and `left_out` add up to it. */
 export function importTotals(rows) {

@@ -28,5 +28,9 @@ export const COLUMN_LABELS = {
   rebate: 'Rebate',
 };
 
-export const DATE_ORDERS = { month_first: 'Month first (12/31)', day_first: 'Day first (31/12)' };
+export const DATE_ORDERS = {
+  month_first: 'Month first (12/31)',
+  day_first: 'Day first (31/12)',
+  year_first: 'Year first (26-12-31)',
+};
 export const DECIMAL_MARKS = { point: 'Point (1,234.50)', comma: 'Comma (1.234,50)' };

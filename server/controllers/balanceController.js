@@ -1,4 +1,3 @@
-import { dayOf } from '#rules/days';
 import { isDeduction } from '#rules/items';
 import { subtractMoney, sumMoney } from '#rules/money';
 import { groupBy, pick } from '#rules/objects';
@@ -9,6 +8,7 @@ import { findSettlementsOfYear, listBalances, listMovements } from '../models/ba
 import { findRow } from '../models/rowModel.js';
 import { previewRecurring } from '../services/settlements/waitingLines.js';
 import { found } from '../utils/guards.js';
+import { officeDay } from '../utils/officeDay.js';
 
 function presentBalances(row, recurringDue = []) {
   const credits = sumMoney([row.credits, sumItems(recurringDue.filter((item) => !isDeduction(item)))]);
@@ -22,7 +22,7 @@ function presentBalances(row, recurringDue = []) {
 
 export async function showAllBalances({ db, query, now }) {
   const { items, next } = await listBalances(db, query);
-  const recurring = await previewRecurring(db, items, dayOf(now), Infinity);
+  const recurring = await previewRecurring(db, items, officeDay(now), Infinity);
   const due = groupBy(recurring.items, ({ driver_id }) => driver_id);
   return { items: items.map((row) => presentBalances(row, due.get(row.id))), next };
 }
@@ -43,7 +43,7 @@ export async function showMovements(request) {
 
 export async function showYearSummary(request) {
   const { id, full_name } = await overseenMember(request);
-  const year = request.query.year ?? Number(dayOf(request.now).slice(0, 4));
+  const year = request.query.year ?? Number(officeDay(request.now).slice(0, 4));
   return {
     year,
     driver_id: id,

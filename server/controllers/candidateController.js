@@ -1,4 +1,4 @@
-import { dayOf, formatDay } from '#rules/days';
+import { formatDay } from '#rules/days';
 import { isCarried, isEscrowRefund, isTripExtra } from '#rules/items';
 import { subtractMoney, sumMoney } from '#rules/money';
 import { groupBy, pick } from '#rules/objects';
@@ -13,6 +13,7 @@ import { payeeOf } from '../services/settlements/itemChecks.js';
 import { previewRecurring } from '../services/settlements/waitingLines.js';
 import { derivedId } from '../utils/derivedId.js';
 import { found } from '../utils/guards.js';
+import { officeDay } from '../utils/officeDay.js';
 
 function whyNotOffered({ status, delivered_on, settlement_number }) {
   if (settlement_number) return { reason: 'settled', message: `Already in settlement ${settlement_number}` };
@@ -57,7 +58,7 @@ export async function showCandidates({ db, query, now }) {
     trips: trips.map((trip) => ({
       ...trip,
       older: trip.delivered_on < query.period_start,
-      flags: tripFlags(trip, { hasPod: podTripIds.has(trip.id), today: dayOf(now) }),
+      flags: tripFlags(trip, { hasPod: podTripIds.has(trip.id), today: officeDay(now) }),
     })),
     items: items.map((item) => ({ ...item, older: item.date < query.period_start, required: isCarried(item) })),
     not_offered: (await findTripsNotOffered(db, query)).map((trip) => ({

@@ -61,7 +61,9 @@ export const changeItem = takingTurns(async (request) => {
     throw invalidFields({ amount: 'A claim can only be a reimbursement to the driver.' });
   }
   await checkTripAndReceipt(db, member, changes);
-  const item = await saveItem(db, before, changes);
+  // An installment that the office has moved to another day no longer ends with its rule.
+  const isMoved = changes.date && changes.date !== before.date;
+  const item = await saveItem(db, before, isMoved ? { ...changes, recurring_id: null } : changes);
   if (isEscrowRefund(item)) await ensureEscrowCovers(db, item.driver_id);
   return item;
 });

@@ -1,12 +1,12 @@
-import { dayOf } from '#rules/days';
 import { invitableRoles, isAdmin } from '#rules/roles';
 import { memberSeenBy } from '#rules/visibility';
 import { lockCompany } from '../models/companyModel.js';
 import { withdrawInvitesBy } from '../models/inviteModel.js';
 import { hasOtherMemberInRole } from '../models/memberModel.js';
-import { endRecurringOf, withdrawInstallmentsPastEnd } from '../models/recurringModel.js';
+import { endRecurringOf } from '../models/recurringModel.js';
 import { findRow, listRows, updateRow } from '../models/rowModel.js';
 import { changedFields, ensure, ensureVersion, found } from '../utils/guards.js';
+import { officeDay } from '../utils/officeDay.js';
 import { mapPage } from '../utils/paging.js';
 
 export async function listMembers({ db, member, query }) {
@@ -50,8 +50,7 @@ export async function removeMember({ db, params, now }) {
   const target = await lockMember(db, params.id);
   if (!target.active) return target;
   await changeAccess(db, target, []);
-  await endRecurringOf(db, target.id, dayOf(now));
-  await withdrawInstallmentsPastEnd(db, target.id);
+  await endRecurringOf(db, target.id, officeDay(now));
   db.publish('ledger', target.id);
   return saveMember(db, target.id, { active: false });
 }

@@ -4,8 +4,8 @@ import { findPayees } from '../models/balanceModel.js';
 import { findSettlementsOfPeriod } from '../models/settlementModel.js';
 import { createDrafts } from '../services/settlements/drafting.js';
 import { loadSettlements } from '../services/settlements/settlementReader.js';
-import { takingTurns } from '../services/settlements/takingTurns.js';
-import { collectWaiting } from '../services/settlements/waitingLines.js';
+import { inTurns } from '../services/settlements/takingTurns.js';
+import { collectWaiting, previewRecurring } from '../services/settlements/waitingLines.js';
 
 /** A debt that a driver left behind would otherwise get a settlement of its own every week, for ever. */
 function hasAnythingDue({ driver, waiting, choice }) {
@@ -16,13 +16,28 @@ function hasAnythingDue({ driver, waiting, choice }) {
 }
 
 /** Drivers who have a settlement for the period are passed over, so what a clerk took out of it stays out. */
-export const runPay = takingTurns(async (request) => {
-  const { db, body: period } = request;
+async function withoutSettlement(db, drivers, period) {
   const existing = await findSettlementsOfPeriod(db, period);
   const settledIds = new Set(existing.map(({ driver_id }) => driver_id));
-  const drivers = (await findPayees(db)).filter(({ id }) => !settledIds.has(id));
+  return { existing, drivers: drivers.filter(({ id }) => !settledIds.has(id)) };
+}
+
+async function draftPeriod(request, payees) {
+  const { db, body: period } = request;
+  const { drivers } = await withoutSettlement(db, payees, period);
   const waitingFor = await collectWaiting(db, drivers, { until: period.period_end });
   const orders = drivers.map((driver) => ({ driver, waiting: waitingFor(driver.id), choice: period }));
-  const ids = await createDrafts(request, orders.filter(hasAnythingDue));
-  return { items: await loadSettlements(db, ids), next: null, existing };
-});
+  return loadSettlements(db, await createDrafts(request, orders.filter(hasAnythingDue)));
+}
+
+/** Each draft is whole, so a run that was cut off is finished by running it again. */
+export async function runPay(request) {
+  const period = request.body;
+  const { existing, drivers } = await request.transaction(async (db) => {
+    const payees = await withoutSettlement(db, await findPayees(db), period);
+    // Refuses a mistyped year before anyone has a draft for it.
+    await previewRecurring(db, payees.drivers, period.period_end);
+    return payees;
+  });
+  return { items: (await inTurns(request, drivers, draftPeriod)).flat(), next: null, existing };
+}

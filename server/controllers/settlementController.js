@@ -5,9 +5,8 @@ import { PERIOD_ORDER_MESSAGE } from '#rules/schemas/settlementSchemas';
 import { revisionChanges } from '#rules/settlementChanges';
 import { BLANK_ITEM, chooseLines } from '#rules/settlementDraft';
 import { actionFault, isOwnBusiness, withEvent } from '#rules/settlementStatus';
-import { withdrawInstallmentsPastEnd } from '../models/recurringModel.js';
 import { findRow } from '../models/rowModel.js';
-import { carryIntoDraft, createDrafts, ID_MAKERS, saveOpenSettlement } from '../services/settlements/drafting.js';
+import { carryIntoNext, createDrafts, ID_MAKERS, saveOpenSettlement } from '../services/settlements/drafting.js';
 import { checkTripAndReceipt, ensureEscrowCovers, payeeOf } from '../services/settlements/itemChecks.js';
 import { readSettlement, settlementToChange } from '../services/settlements/settlementReader.js';
 import { discardDraft } from '../services/settlements/settlementStore.js';
@@ -83,7 +82,6 @@ export const changeSettlement = takingTurns(async (request) => {
     const details = { note: body.note, changes: before.status === 'draft' ? undefined : changes };
     const revised = withEvent(nextRevision(member, after), member, now, isEdited ? 'edit' : 'reply', details);
     await saveOpenSettlement(request, before, revised);
-    await withdrawInstallmentsPastEnd(db, before.driver_id);
   }
   return savedSettlement(db, member, before.id, body.items);
 });
@@ -93,6 +91,5 @@ export const removeSettlement = takingTurns(async (request) => {
   const draft = await settlementToChange(db, member, params.id);
   ensureAllowed(member, draft, 'delete');
   await discardDraft(db, draft);
-  await withdrawInstallmentsPastEnd(db, draft.driver_id);
-  await carryIntoDraft(request, draft.driver_id);
+  await carryIntoNext(request, draft.driver_id);
 });

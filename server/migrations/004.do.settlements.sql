@@ -72,7 +72,7 @@ CREATE TABLE items (
   settlement_id uuid,
   trip_id uuid,
   recurring_id uuid,
-  import_id uuid,
+  batch_id uuid,
   kind text NOT NULL CHECK (kind IN (
     'fuel', 'advance', 'insurance', 'escrow', 'toll', 'bonus', 'other', 'empty_miles', 'fuel_surcharge', 'stop_pay',
     'detention', 'layover', 'cancellation', 'reimbursement', 'adjustment', 'carry_forward'
@@ -101,6 +101,6 @@ CREATE INDEX items_waiting ON items (company_id, driver_id, date, id) WHERE sett
 CREATE INDEX items_by_settlement ON items (company_id, settlement_id) WHERE settlement_id IS NOT NULL;
 CREATE INDEX items_by_trip ON items (company_id, trip_id) WHERE trip_id IS NOT NULL;
 CREATE INDEX items_refunding_escrow ON items (company_id, driver_id) WHERE kind = 'escrow' AND amount > 0;
-CREATE INDEX items_by_import ON items (company_id, import_id) WHERE import_id IS NOT NULL;
+CREATE INDEX items_by_batch ON items (company_id, batch_id, settlement_id) WHERE batch_id IS NOT NULL;
 CREATE INDEX items_by_receipt ON items (company_id, receipt_key) WHERE receipt_key IS NOT NULL;
 CALL keep_within_company('items');

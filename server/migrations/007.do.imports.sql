@@ -14,7 +14,21 @@ CREATE TABLE imports (
 CREATE INDEX imports_by_time ON imports (company_id, created_at, id);
 CALL keep_within_company('imports');
 
-ALTER TABLE items ADD FOREIGN KEY (company_id, import_id) REFERENCES imports;
+-- An import's items, which are stored and deleted a slice at a time. While their batch has an expiry, before the import
+-- is saved and after it is undone, nobody sees them; once that has passed, they can be deleted.
+CREATE TABLE import_batches (
+  company_id uuid NOT NULL DEFAULT current_company() REFERENCES companies,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  import_id uuid NOT NULL,
+  stored_share real NOT NULL DEFAULT 0,
+  expires_at timestamptz,
+  PRIMARY KEY (company_id, id)
+);
+CREATE INDEX import_batches_by_import ON import_batches (company_id, import_id);
+CREATE INDEX import_batches_hidden ON import_batches (company_id, id) WHERE expires_at IS NOT NULL;
+CALL keep_within_company('import_batches');
+
+ALTER TABLE items ADD FOREIGN KEY (company_id, batch_id) REFERENCES import_batches ON DELETE CASCADE;
 
 -- What an import charged or left out, a row a day. It outlives the items, so editing one never lets it in again.
 CREATE TABLE import_days (

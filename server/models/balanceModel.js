@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { pageOf, readCursor } from '../utils/paging.js';
-import { CAN_WAIT } from './itemModel.js';
+import { CAN_WAIT, IS_IN_FORCE } from './itemModel.js';
 import { andAll } from './rowModel.js';
 
 const FINAL = sql`status IN ('approved', 'paid')`;
@@ -69,7 +69,7 @@ export async function listBalances(db, { id, after, limit }) {
       SELECT count(*) FILTER (WHERE status = 'claimed') AS open_claims,
         ${total(sql`sum(amount) FILTER (WHERE status = 'accepted' AND amount > 0)`)} AS credits,
         ${total(sql`-sum(amount) FILTER (WHERE status = 'accepted' AND amount < 0)`)} AS charges
-      FROM ${unissued(sql`items`, sql`amount, status, source`, sql`status <> 'rejected'`)} WHERE ${CAN_WAIT}) AS entered
+      FROM ${unissued(sql`items`, sql`amount, status, source`, sql`status <> 'rejected' AND ${IS_IN_FORCE}`)} WHERE ${CAN_WAIT}) AS entered
     ORDER BY full_name, members.id`);
   return pageOf(rows, limit, (row) => [row.full_name, row.id]);
 }

@@ -2,17 +2,26 @@ import sql from 'sql-template-tag';
 import { pageOf, readCursor } from '../utils/paging.js';
 import { andAll } from './rowModel.js';
 
-/** Makes a company's imports take turns, so that each sees the charges of the one before. */
-export const lockImports = (db) =>
-  db.one(sql`SELECT pg_advisory_xact_lock(hashtextextended('imports ' || current_company(), 0))`);
+const CAN_UNDO = sql`NOT EXISTS (
+  SELECT FROM import_batches AS batch
+  JOIN items ON items.company_id = batch.company_id AND batch_id = batch.id AND settlement_id IS NOT NULL
+  WHERE batch.company_id = imports.company_id AND import_id = imports.id)`;
+
+export const findImport = (db, id) =>
+  db.one(sql`SELECT *, ${CAN_UNDO} AS can_undo FROM imports WHERE company_id = current_company() AND id = ${id}`);
+
+/** Changes whenever an import is saved or undone. */
+export async function findImportsStamp(db) {
+  const { stamp } = await db.one(sql`
+    SELECT md5(string_agg(id::text, '' ORDER BY id)) AS stamp FROM import_batches
+    WHERE company_id = current_company() AND expires_at IS NULL`);
+  return stamp;
+}
 
 export async function listImports(db, { after, limit }) {
   const cursor = readCursor(after, 2);
   const rows = await db.many(sql`
-    SELECT *, NOT EXISTS (
-      SELECT FROM items WHERE company_id = imports.company_id AND import_id = imports.id AND settlement_id IS NOT NULL
-    ) AS can_undo
-    FROM imports
+    SELECT *, ${CAN_UNDO} AS can_undo FROM imports
     WHERE company_id = current_company() ${andAll([cursor && sql`(created_at, id) < (${cursor[0]}, ${cursor[1]})`])}
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
   return pageOf(rows, limit, ({ created_at, id }) => [created_at, id]);
@@ -24,25 +33,11 @@ export async function findImportedCharges(db, days) {
   return rows.flatMap(({ date, charges }) => charges.map((charge) => ({ date, ...charge })));
 }
 
-export const insertImportedItems = (db, importId, items) =>
+/** `days` are `{ date, charges }`. */
+export const insertImportDays = (db, importId, days) =>
   db.many(sql`
-    INSERT INTO items (import_id, source, driver_id, kind, amount, date, memo)
-    SELECT ${importId}, 'import', driver_id, kind, amount, date, memo
-    FROM json_to_recordset(${JSON.stringify(items)}) AS (driver_id uuid, kind text, amount numeric, date date, memo text)`);
-
-export async function findImportDrivers(db, importId) {
-  const rows = await db.many(sql`
-    SELECT DISTINCT driver_id FROM items WHERE company_id = current_company() AND import_id = ${importId}`);
-  return rows.map(({ driver_id }) => driver_id);
-}
-
-/** Whether any of the items was in a settlement, in which case the caller must roll back. */
-export async function deleteImportedItems(db, importId) {
-  const { settled } = await db.one(sql`
-    WITH gone AS (DELETE FROM items WHERE company_id = current_company() AND import_id = ${importId} RETURNING settlement_id)
-    SELECT count(settlement_id) > 0 AS settled FROM gone`);
-  return settled;
-}
+    INSERT INTO import_days (import_id, date, charges)
+    SELECT ${importId}, date, charges FROM json_to_recordset(${JSON.stringify(days)}) AS (date date, charges json)`);
 
 export const deleteImport = (db, id) =>
   db.many(sql`DELETE FROM imports WHERE company_id = current_company() AND id = ${id}`);

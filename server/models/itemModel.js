@@ -6,8 +6,18 @@ import { andAll, insertRows } from './rowModel.js';
 export const CAN_WAIT = sql`source NOT IN ('trip_extra', 'typed')`;
 
 /**
+ * Leaves out the items of an import that is not saved, and waiting installments that lie past their rule's end. A draft
+ * for a later period may have yielded those, and they count again if the end is lifted.
+ */
+export const IS_IN_FORCE = sql`(settlement_id IS NOT NULL OR (
+  (batch_id IS NULL OR batch_id NOT IN (
+    SELECT id FROM import_batches WHERE company_id = current_company() AND expires_at IS NOT NULL))
+  AND (recurring_id IS NULL OR NOT EXISTS (
+    SELECT FROM recurring_items WHERE company_id = items.company_id AND id = items.recurring_id AND ends_on < items.date))))`;
+
+/**
  * Adds items that wait for a settlement, in one statement, and tells open screens. Every item has the same keys:
- * `driver_id, kind, amount, date`, and any of `id, memo, trip_id, quantity, rate, receipt_key, source, import_id`.
+ * `driver_id, kind, amount, date`, and any of `id, memo, trip_id, quantity, rate, receipt_key, source, recurring_id`.
  */
 export async function insertWaitingItems(db, items) {
   const inserted = await insertRows(db, 'items', items);
@@ -19,7 +29,7 @@ export const findWaitingItems = (db, driverIds) =>
   db.many(sql`
     SELECT * FROM items
     WHERE company_id = current_company() AND driver_id = ANY (${driverIds}) AND settlement_id IS NULL
-      AND status = 'accepted'
+      AND status = 'accepted' AND ${IS_IN_FORCE}
     ORDER BY date, id`);
 
 /** Latest first. `unsettled` alone means waiting for a settlement, which a claim is not until it is accepted. */
@@ -33,7 +43,7 @@ export async function listItems(db, { driver_id, trip_id, unsettled, status = un
     cursor && sql`(date, id) < (${cursor[0]}, ${cursor[1]})`,
   ]);
   const items = await db.many(sql`
-    SELECT * FROM items WHERE company_id = current_company() AND ${CAN_WAIT} ${filters}
+    SELECT * FROM items WHERE company_id = current_company() AND ${CAN_WAIT} AND ${IS_IN_FORCE} ${filters}
     ORDER BY date DESC, id DESC LIMIT ${limit + 1}`);
   return pageOf(items, limit, (item) => [item.date, item.id]);
 }

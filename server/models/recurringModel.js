@@ -29,12 +29,12 @@ export const endRecurringOf = (db, driverId, day) =>
     UPDATE recurring_items SET ends_on = ${day}, version = version + 1
     WHERE company_id = current_company() AND driver_id = ${driverId} AND (ends_on IS NULL OR ends_on > ${day})`);
 
-/** A draft for a later period may have made a rule yield beyond what is now its end. */
-export const withdrawInstallmentsPastEnd = (db, driverId) =>
+/** A draft for a later period may have made a rule yield ahead of its time. */
+export const deleteInstallmentsAfter = (db, rule, day) =>
   db.many(sql`
-    DELETE FROM items USING recurring_items AS rule
-    WHERE items.company_id = current_company() AND items.driver_id = ${driverId} AND items.settlement_id IS NULL
-      AND rule.company_id = items.company_id AND rule.id = items.recurring_id AND items.date > rule.ends_on`);
+    DELETE FROM items
+    WHERE company_id = current_company() AND driver_id = ${rule.driver_id} AND settlement_id IS NULL
+      AND recurring_id = ${rule.id} AND date > least(${day}::date, ${rule.ends_on}::date)`);
 
 export const deleteRecurring = (db, id) =>
   db.many(sql`DELETE FROM recurring_items WHERE company_id = current_company() AND id = ${id}`);

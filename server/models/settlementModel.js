@@ -22,10 +22,12 @@ export const findSettlements = (db, ids) =>
 
 export const findSettlement = async (db, id) => (await findSettlements(db, [id]))[0] ?? null;
 
-export const findEarliestDraft = (db, driverId) =>
+/** A driver's earliest settlement that is a draft, or is not yet approved and ends on `day` or later. */
+export const findNextOpen = (db, driverId, day) =>
   db.one(sql`
     SELECT ${WHOLE_SETTLEMENT} FROM settlements
-    WHERE company_id = current_company() AND driver_id = ${driverId} AND status = 'draft'
+    WHERE company_id = current_company() AND driver_id = ${driverId}
+      AND (status = 'draft' OR (status IN ('issued', 'disputed') AND period_end >= ${day}))
     ORDER BY period_end, number LIMIT 1`);
 
 export const findSettlementsOfPeriod = (db, { period_start, period_end }) =>

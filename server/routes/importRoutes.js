@@ -5,6 +5,7 @@ import {
   pastImports,
   setChargedKinds,
   showChargedKinds,
+  showProgress,
   undoImport,
 } from '../controllers/importController.js';
 import { receiveFile } from '../middleware/receiveFile.js';
@@ -26,7 +27,13 @@ export const importRoutes = [
     query: pageQuery,
     run: pastImports,
   },
-  { route: 'DELETE /imports/:id', summary: 'Undo an import', access: 'office', run: undoImport },
+  {
+    route: 'GET /imports/:id/progress',
+    summary: 'How far the saving of an import has come',
+    access: 'office',
+    run: showProgress,
+  },
+  { route: 'DELETE /imports/:id', summary: 'Undo an import', access: 'office', ownTransactions: true, run: undoImport },
   {
     route: 'GET /members/:id/charged-kinds',
     summary: 'The imported kinds that a driver pays for',

@@ -34,6 +34,7 @@ const selectionRoute = (action, summary, access, body) => ({
   summary,
   access,
   body,
+  ownTransactions: true,
   run: actOnSelection(action),
 });
 
@@ -97,6 +98,7 @@ export const settlementRoutes = [
     access: 'office',
     body: periodSchema,
     status: 201,
+    ownTransactions: true,
     run: runPay,
   },
   ...itemRoutes,

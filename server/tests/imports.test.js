@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
 import { chargeStamp } from '#rules/imports/importChoices';
 import { sumMoney } from '#rules/money';
+import { abandonBatch, insertBatchItems, openBatch } from '../models/importBatchModel.js';
 import { deliveredTrip, hire, ownerOperator } from './support/fleet.js';
+import { WEEK } from './support/payroll.js';
 import { cellsOf, COMDATA, EFS, EZPASS, importForm, longFuelFile } from './support/providerFiles.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -15,13 +18,13 @@ after(server.stop);
 
 async function newOffice() {
   const admin = await ownerOperator(server.url);
-  const [alpha, jose] = [await hire(admin, 'driver', 'Sample Alpha'), await hire(admin, 'driver', 'José Sample')];
+  const [marta, jose] = [await hire(admin, 'driver', 'Marta Okoye'), await hire(admin, 'driver', 'José Duarte')];
   const preview = (content, fields) => admin.post('/imports', importForm(content, fields));
   return {
     admin,
-    alpha,
+    marta,
     jose,
-    ids: { alpha: alpha.member.id, jose: jose.member.id },
+    ids: { marta: marta.member.id, jose: jose.member.id },
     preview,
     save: (content, fields) => preview(content, { commit: true, ...fields }),
     waiting: async () => (await admin.get('/items?unsettled=true&limit=200')).items,
@@ -34,14 +37,14 @@ const fates = ({ rows }) =>
 const csv = (...lines) => lines.join('\n');
 
 // For the tests that save nothing.
-const { admin, alpha, ids, preview } = await newOffice();
+const { admin, marta, ids, preview } = await newOffice();
 
 test('an EFS file bills the amount plus fees, and leaves an unknown card unmatched', async () => {
   const result = await preview(EFS);
   assert.deepEqual(fates(result), [
-    ['2026-11-02', 'fuel', '-342.54', ids.alpha, 'new'],
-    ['2026-11-02', 'fuel', '-13.17', ids.alpha, 'new'],
-    ['2026-11-04', 'fuel', '-377.21', ids.alpha, 'new'],
+    ['2026-11-02', 'fuel', '-342.54', ids.marta, 'new'],
+    ['2026-11-02', 'fuel', '-13.17', ids.marta, 'new'],
+    ['2026-11-04', 'fuel', '-377.21', ids.marta, 'new'],
     ['2026-11-03', 'fuel', '-1054.02', ids.jose, 'new'],
     ['2026-11-13', 'other', '-14.75', ids.jose, 'new'],
     ['2026-11-05', 'fuel', '-179.95', null, 'unmatched'],
@@ -75,10 +78,10 @@ test('an E-ZPass file skips its top-up, keeps equal tolls, and remembers a tag o
   await office.save(EZPASS, { choices: { assignments: { [result.rows[1].holder]: office.ids.jose } } });
   assert.equal(sumMoney((await office.waiting()).map(({ amount }) => amount)), '-142.35');
 
-  const rest = await office.save(EZPASS, { driver_id: office.ids.alpha });
+  const rest = await office.save(EZPASS, { driver_id: office.ids.marta });
   assert.deepEqual(states(rest), ['skipped', 'duplicate', 'duplicate', 'duplicate', 'new']);
   const nextYear = await office.preview(EZPASS.replaceAll('2026', '2027'));
-  assert.deepEqual(nextYear.rows.map(({ driver_id }) => driver_id).slice(3), [office.ids.jose, office.ids.alpha]);
+  assert.deepEqual(nextYear.rows.map(({ driver_id }) => driver_id).slice(3), [office.ids.jose, office.ids.marta]);
 });
 
 /** A cell as a spreadsheet types it on opening the file. */
@@ -93,12 +96,23 @@ function typedCell(text) {
 
 const asWorkbook = (text) =>
   writeExcelFile([['Weekly report'], [], ...cellsOf(text).map((row) => row.map(typedCell))]).toBuffer();
+
+/** A workbook whose sheet has been rewritten, for what the writer cannot produce. */
+async function editedWorkbook(text, edit) {
+  const parts = unzipSync(await asWorkbook(text));
+  const sheet = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...parts, [sheet]: strToU8(edit(strFromU8(parts[sheet]))) });
+}
+
 const withDelimiter = (delimiter) => (text) => Papa.unparse(cellsOf(text), { delimiter });
 
 const RESAVINGS = {
   'as it is': (text) => text,
   'Windows-1252': (text) => iconv.encode(text.replaceAll('\n', '\r\n'), 'windows-1252'),
   'UTF-16 with tabs': (text) => iconv.encode(withDelimiter('\t')(text), 'utf16le', { addBOM: true }),
+  'UTF-16 with no mark': (text) => iconv.encode(text, 'utf16be'),
+  'cells kept as text': (text) => Papa.unparse(cellsOf(text).map((row) => row.map((cell) => `="${cell}"`))),
+  'ISO dates with short years': (text) => text.replace(/11\/(\d\d)\/2026|2026-11-(\d\d)/g, '26-11-$1$2'),
   'UTF-8 with a mark and a title': (text) => `\uFEFFReport, week 45\n\n${text.replaceAll('\n', '\n,,\n')}`,
   'decimal commas': (text) =>
     withDelimiter(';')(text)
@@ -118,7 +132,7 @@ const RESAVINGS = {
 for (const [name, text] of Object.entries({ EFS, COMDATA, EZPASS })) {
   test(`${name} reads the same however it was re-saved, and is never charged twice`, async () => {
     const office = await newOffice();
-    const fields = { driver_id: office.ids.alpha };
+    const fields = { driver_id: office.ids.marta };
     const original = await office.preview(text, fields);
     for (const [how, resave] of Object.entries(RESAVINGS))
       assert.deepEqual(fates(await office.preview(await resave(text), fields)).sort(), fates(original).sort(), how);
@@ -131,7 +145,7 @@ for (const [name, text] of Object.entries({ EFS, COMDATA, EZPASS })) {
 
 test('look-alike charges are counted, told apart by their time, and known again with digits lost', async () => {
   const { save, ids: own } = await newOffice();
-  const charge = async (...lines) => states(await save(csv(...lines), { driver_id: own.alpha }));
+  const charge = async (...lines) => states(await save(csv(...lines), { driver_id: own.marta }));
   const toll = '77,2026-11-03,45.00';
   assert.deepEqual(await charge('Tag,Date,Amount', toll), ['new']);
   assert.deepEqual(await charge('Tag,Date,Amount', toll, toll), ['duplicate', 'new']);
@@ -143,7 +157,7 @@ test('look-alike charges are counted, told apart by their time, and known again 
   ]);
 
   const header = 'Card,Date,Reference,Amount';
-  assert.deepEqual(await charge(header, '7083050030880011107,2026-11-04,123456789012,9'), ['new']);
+  assert.deepEqual(await charge(header, '7083050030880013861,2026-11-04,123456789012,9'), ['new']);
   assert.deepEqual(await charge(header, '7.08305E+18,2026-11-04,1.23457E+11,9'), ['duplicate']);
 });
 
@@ -151,16 +165,18 @@ test('credits stay credits, and every row that is not charged says why', async (
   const { rows, total } = await preview(
     csv(
       'Date,Driver,Description,Amount,Currency,Status',
-      '2026-11-02,Sample Alpha,Diesel,"$1,054.02",USD,',
-      '2026-11-02,Sample Alpha,Cash advance,100,,',
-      '2026-11-03,Sample Alpha,Diesel,(6.00),USD,',
+      '2026-11-02,Marta Okoye,Diesel,"$1,054.02",USD,',
+      '2026-11-02,Marta Okoye,Cash advance,100,,',
+      '2026-11-03,Marta Okoye,Diesel,(6.00),USD,',
       '2026-11-03,,Wire 4471,-900,USD,',
-      '2026-11-03,Sample Alpha,Diesel,50,USD,Voided',
-      '2026-11-03,Sample Alpha,Diesel,50,CAD/Liters,',
-      '2026-11-03,Sample Alpha,Diesel,C$50,,',
-      '2026-02-30,Sample Alpha,Diesel,50,USD,',
-      '2026-11-03,Sample Alpha,Diesel,#REF!,USD,',
-      '2026-11-03,Sample Alpha,Diesel,1,054.02,USD,',
+      '2026-11-03,Marta Okoye,Diesel,50,USD,Voided',
+      '2026-11-03,Marta Okoye,Declined,50,USD,',
+      '2026-11-03,Marta Okoye,Refund,50,USD,',
+      '2026-11-03,Marta Okoye,Diesel,50,CAD/Liters,',
+      '2026-11-03,Marta Okoye,Diesel,C$50,,',
+      '2026-02-30,Marta Okoye,Diesel,50,USD,',
+      '2026-11-03,Marta Okoye,Diesel,#REF!,USD,',
+      '2026-11-03,Marta Okoye,Diesel,1,054.02,USD,',
       'Total,,,1148.02,,',
     ),
   );
@@ -173,6 +189,8 @@ test('credits stay credits, and every row that is not charged says why', async (
       'new: fuel 6.00',
       'skipped: A payment or top-up.',
       'skipped: Cancelled.',
+      'skipped: Cancelled.',
+      'invalid: Called a refund, but signed like the charges. Enter it by hand.',
       'invalid: In CAD/Liters, not US dollars. Enter it by hand at the dollars billed.',
       'invalid: In C$, not US dollars. Enter it by hand at the dollars billed.',
       'invalid: "2026-02-30" under Date is not a date.',
@@ -192,23 +210,29 @@ test("tolls called payments are charges, and an unnamed top-up is no one's credi
   );
 });
 
+test("a formula's error in a workbook is never read as nothing", async () => {
+  const broken = (xml) => xml.replace(/<c r="C4".*?<\/c>/, '<c r="C4" t="e"><f>Z9</f><v>#REF!</v></c>');
+  const { rows } = await preview(await editedWorkbook(csv('Date,Amount,Fees', '2026-11-02,5,1'), broken));
+  assert.deepEqual([rows[0].state, rows[0].reason], ['invalid', '"#REF!" under Fees is not an amount.']);
+});
+
 test('an accent far down a Windows-1252 file is read', async () => {
-  const file = `${longFuelFile(800, ['Sample Alpha'])}\n${EFS.split('\n')[4]}`;
+  const file = `${longFuelFile(800, ['Marta Okoye'])}\n${EFS.split('\n')[4]}`;
   const { rows, holders } = await preview(iconv.encode(file, 'windows-1252'));
-  assert.deepEqual([rows.at(-1).driver_id, holders['card:2214']], [ids.jose, '*2214 · JOSÉ SAMPLE 4411 · Unit 102']);
+  assert.deepEqual([rows.at(-1).driver_id, holders['card:5472']], [ids.jose, '*5472 · JOSÉ DUARTE 315 · Unit 102']);
 });
 
 test('a row goes to whoever had the truck that day, and to nobody when that or the name is in doubt', async () => {
   const office = await newOffice();
   const { id: truck_id } = await office.admin.post('/trucks', { unit: '0101', plate: 'TX-99' });
   for (const [driver, day] of [
-    [office.alpha, '02'],
-    [office.alpha, '04'],
+    [office.marta, '02'],
+    [office.marta, '04'],
     [office.jose, '04'],
   ])
     await deliveredTrip(office.admin, driver, { truck_id, day: `2026-11-${day}` });
   const lukasz = await hire(office.admin, 'driver', "Łukasz O'Brien-Nguyễn");
-  await hire(office.admin, 'driver', 'Jose Sample');
+  await hire(office.admin, 'driver', 'Jose Duarte');
 
   const { rows } = await office.preview(
     csv(
@@ -218,11 +242,11 @@ test('a row goes to whoever had the truck that day, and to nobody when that or t
       '2026-11-03,,101,,1',
       '2026-11-04,,101,,1',
       '2026-11-04,,101,"O BRIEN NGUYEN, LUKASZ",1',
-      '2026-11-02,,101,JOSE SAMPLE,1',
-      '2026-11-04,,101,JOSE SAMPLE,1',
+      '2026-11-02,,101,JOSE DUARTE,1',
+      '2026-11-04,,101,JOSE DUARTE,1',
     ),
   );
-  const { alpha: first, jose: second } = office.ids;
+  const { marta: first, jose: second } = office.ids;
   assert.deepEqual(
     rows.map(({ driver_id }) => driver_id),
     [first, first, null, null, lukasz.member.id, null, second],
@@ -232,7 +256,7 @@ test('a row goes to whoever had the truck that day, and to nobody when that or t
 
 test('a missing or ambiguous column is asked about by name, once for a layout', async () => {
   const office = await newOffice();
-  const file = csv('When,Driver,Amount,Cost', '2026-11-02,Sample Alpha,10,12');
+  const file = csv('When,Driver,Amount,Cost', '2026-11-02,Marta Okoye,10,12');
   await assert.rejects(office.save(file), { status: 400, message: /as the date.*"Amount" and "Cost"/ });
   const { questions, headers } = await office.preview(file, { ask: true });
   assert.deepEqual(
@@ -243,7 +267,7 @@ test('a missing or ambiguous column is asked about by name, once for a layout', 
   await assert.rejects(office.preview(file, { columns: { date: 'Day' } }), { message: /no column named "Day"/ });
 
   await office.save(file, { columns: { date: 'When', amount: 'Cost' } });
-  assert.equal((await office.preview(csv('COST,AMOUNT,DRIVER,WHEN', '7,5,Sample Alpha,2026-11-09'))).total, '-7.00');
+  assert.equal((await office.preview(csv('COST,AMOUNT,DRIVER,WHEN', '7,5,Marta Okoye,2026-11-09'))).total, '-7.00');
   await assert.rejects(preview(file), { code: 'import_needs_answer' });
 });
 
@@ -252,6 +276,9 @@ test('a date or an amount that could be read two ways is never read silently', a
   assert.equal(usDates.rows[0].date, '2026-11-02');
   assert.match(usDates.notices[0].message, /cannot be told apart in 11\/02\/2026/);
   assert.equal((await preview(csv('Date,Amount', '11/02/2026,5', '13/02/2026,5'))).rows[0].date, '2026-02-11');
+
+  assert.equal((await preview(csv('Date,Amount', '13-11-26,5', '20-11-26,5'))).rows[0].date, '2026-11-13');
+  await assert.rejects(preview(csv('Date,Amount', '26-11-13,5')), { message: /Day and year/ });
 
   const foreign = csv('Date;Amount', '02.11.2026;1.054');
   await assert.rejects(preview(foreign), { message: /decimal mark.*1\.054.*Day and month/ });
@@ -296,6 +323,26 @@ test('simultaneous and repeated saves charge once, and a save that differs from 
   assert.equal((await office.waiting()).length, 9);
 });
 
+test('a save that was cut off charges nobody, blocks nothing, and is cleared away', async () => {
+  const office = await newOffice();
+  const inCompany = (work) => server.services.database.inCompany(office.admin.company.id, work);
+  const id = randomUUID();
+  const batch = await inCompany((db) => openBatch(db, id));
+  const stored = { driver_id: office.ids.marta, kind: 'fuel', amount: '-342.54', date: WEEK.period_start };
+  await inCompany((db) => insertBatchItems(db, batch.id, [stored]));
+  for (const path of ['/items', '/imports']) assert.deepEqual((await office.admin.get(path)).items, []);
+  assert.equal((await office.admin.get(`/members/${office.ids.marta}/balances`)).unpaid.total, '0.00');
+  assert.deepEqual((await office.admin.post('/pay-runs', WEEK)).items, []);
+
+  await inCompany((db) => abandonBatch(db, batch.id));
+  const saved = await office.save(longFuelFile(1001, ['Marta Okoye']), { id });
+  assert.deepEqual(await office.admin.get(`/imports/${id}/progress`), { stored_share: 1 });
+  const { unpaid } = await office.admin.get(`/members/${office.ids.marta}/balances`);
+  assert.equal(unpaid.total, saved.total);
+  await office.admin.delete(`/imports/${id}`);
+  assert.deepEqual(await inCompany((db) => db.many({ text: 'SELECT id FROM items' })), []);
+});
+
 test('an import can be undone until one of its items is in a settlement', async () => {
   const office = await newOffice();
   const first = (await office.save(EFS)).import;
@@ -304,8 +351,7 @@ test('an import can be undone until one of its items is in a settlement', async 
   assert.deepEqual(await office.waiting(), []);
 
   const second = (await office.save(EFS)).import;
-  const period = { period_start: '2026-11-02', period_end: '2026-11-08' };
-  const draft = await office.admin.post('/settlements', { driver_id: office.ids.alpha, ...period });
+  const draft = await office.admin.post('/settlements', { driver_id: office.ids.marta, ...WEEK });
   assert.equal(draft.deductions, '732.92');
   await assert.rejects(office.admin.delete(`/imports/${second.id}`), { code: 'import_settled' });
   assert.equal((await office.waiting()).length, 2);
@@ -317,25 +363,27 @@ test('an import can be undone until one of its items is in a settlement', async 
 });
 
 test('only the office imports, and only onto its own drivers', async () => {
-  await assert.rejects(alpha.post('/imports', importForm(EFS)), { status: 403 });
+  await assert.rejects(marta.post('/imports', importForm(EFS)), { status: 403 });
   const stranger = (await ownerOperator(server.url)).member.id;
   await assert.rejects(preview(EFS, { commit: true, driver_id: stranger }), { status: 400 });
-  await assert.rejects(preview(EFS, { choices: { assignments: { 'card:9930': stranger } } }), { status: 400 });
+  await assert.rejects(preview(EFS, { choices: { assignments: { 'card:8046': stranger } } }), { status: 400 });
 });
 
 test('a file that is broken or past a limit is refused by name', async () => {
   const workbook = await asWorkbook(EFS);
-  const swollen = Buffer.from(workbook);
-  swollen.writeUInt32LE(2 ** 30, swollen.lastIndexOf('PK\x01\x02') + 24);
+  const swollen = Buffer.from(zipSync({ ...unzipSync(workbook), 'xl/huge.xml': randomBytes(200_000) }));
+  const farCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+  swollen.writeUInt32LE(151 * 2 ** 20, swollen.lastIndexOf('PK\x01\x02') + 24);
   const refusals = [
     ['', /no rows/],
     [EFS.split('\n')[0], /no rows/],
     [csv('2026-11-02,5.00', '2026-11-03,6.00'), /no row of column names/],
-    [EFS.replace('JOLIET', '"JOLIET'), /Row 5 has a quotation mark/],
+    [EFS.replace('PRAIRIE', '"PRAIRIE'), /Row 5 has a quotation mark/],
     ['%PDF-1.7\n', /not a CSV or XLSX/],
     [workbook.subarray(0, 900), /not a CSV or XLSX/],
     [swollen, /unpacks to over the limit of 150 MB/],
-    [longFuelFile(50_001, ['Sample Alpha']), /50,000 rows/],
+    [await editedWorkbook(EFS, (xml) => xml.replace('</sheetData>', farCell)), /limit of 10,000,000 cells/],
+    [longFuelFile(50_001, ['Marta Okoye']), /50,000 rows/],
     [Buffer.alloc(20 * 2 ** 20 + 1, 'a'), /20 MB/],
   ];
   for (const [content, message] of refusals) await assert.rejects(preview(content), { message });

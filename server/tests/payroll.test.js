@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
-import { dayOf, shiftDay } from '#rules/days';
+import { shiftDay } from '#rules/days';
 import { pick } from '#rules/objects';
+import { latestChanges } from '#rules/settlementChanges';
+import { officeDay } from '../utils/officeDay.js';
 import { deliveredTrip, hire, ownerOperator, smallFleet } from './support/fleet.js';
 import { addItem, addRecurring, advance, draftFor, NEXT_WEEK, WEEK } from './support/payroll.js';
 import { postFile } from './support/sampleFiles.js';
@@ -12,6 +14,7 @@ let server;
 before(async () => (server = await startTestServer()));
 after(() => server.stop());
 
+const today = () => officeDay(new Date().toISOString());
 const amounts = ({ items }) => items.map(({ amount }) => amount);
 const balancesOf = (person) => person.get(`/members/${person.member.id}/balances`);
 const waitingFor = (person) => person.get('/items?unsettled=true');
@@ -60,6 +63,19 @@ test('running a pay run again changes nothing, even after a line is taken out or
   assert.deepEqual(await admin.get('/settlements'), listed);
 });
 
+test('a pay run and a selection that take several turns reach every driver once', async () => {
+  const admin = await ownerOperator(server.url);
+  for (let count = 0; count < 21; count += 1)
+    await addItem(admin, await hire(admin, 'driver', `D${count}`), 'bonus', 1);
+  const runs = await Promise.all([1, 2].map(() => admin.post('/pay-runs', WEEK)));
+  const settlements = runs.flatMap(({ items }) => items).map(({ id }) => ({ id }));
+  const { items } = await admin.post('/settlements/issue', { settlements });
+  assert.deepEqual(
+    items.map(({ status, net }) => `${status} ${net}`),
+    Array(21).fill('issued 1.00'),
+  );
+});
+
 test('a selection moves those that can move, and names why the others did not', async () => {
   const { admin, driver, colleague } = await smallFleet(server.url);
   const [seen, unseen] = [await draftFor(admin, driver), await draftFor(admin, colleague)];
@@ -99,9 +115,44 @@ test('200 a week capped at 500 gives 200, 200, 100, once each, however often dra
   assert.deepEqual(amounts(await draftFor(admin, driver, { period_end: '2027-12-31' })), []);
 });
 
+test('ending a rule loses no installment that was put off, nor any once the end is lifted', async () => {
+  const { admin, driver } = await smallFleet(server.url);
+  const path = `/recurring-items/${(await addRecurring(admin, driver, 'insurance', '-200', { cap: '500' })).id}`;
+  const december = { period_end: '2026-12-31' };
+  const draftAndDelete = async () => {
+    const draft = await draftFor(admin, driver, december);
+    await admin.delete(`/settlements/${draft.id}`);
+    return draft;
+  };
+  const [first] = (await draftAndDelete()).items;
+  await admin.patch(`/items/${first.id}`, { date: '2026-12-01' });
+  await admin.patch(path, { ends_on: WEEK.period_end });
+  assert.deepEqual(
+    [(await draftAndDelete()).deductions, (await balancesOf(driver)).unpaid.charges],
+    ['200.00', '200.00'],
+  );
+  await admin.patch(path, { ends_on: null });
+  assert.equal((await draftAndDelete()).deductions, '500.00');
+});
+
+test('a deleted rule charges nothing for days to come, and a removed driver’s rule cannot be restarted', async () => {
+  const { admin, driver } = await smallFleet(server.url);
+  const starts_on = shiftDay(today(), -3);
+  const rule = await addRecurring(admin, driver, 'insurance', '-30', { starts_on });
+  const early = await draftFor(admin, driver, { period_start: starts_on, period_end: shiftDay(starts_on, 30) });
+  await admin.delete(`/settlements/${early.id}`);
+  await admin.delete(`/recurring-items/${rule.id}`);
+  assert.deepEqual(amounts(await waitingFor(driver)), ['-30.00']);
+
+  const { id } = await addRecurring(admin, driver, 'insurance', '-30', { starts_on });
+  await admin.delete(`/members/${driver.member.id}`);
+  assert.equal((await addRecurring(admin, driver, 'insurance', '-30', { id, starts_on })).id, id);
+  await assert.rejects(admin.patch(`/recurring-items/${id}`, { ends_on: null }), { status: 400 });
+});
+
 test('removing a driver ends their recurring items, and they can still get their escrow back, but no more', async () => {
   const { admin, driver } = await smallFleet(server.url);
-  const starts_on = shiftDay(dayOf(new Date()), -3);
+  const starts_on = shiftDay(today(), -3);
   const period = { period_start: starts_on, period_end: shiftDay(starts_on, 30) };
   await addRecurring(admin, driver, 'escrow', '-50', { starts_on });
   const early = await draftFor(admin, driver, period);
@@ -162,6 +213,39 @@ test('a carried balance goes into a draft that was made before it arose, and on 
   assert.equal((await admin.patch(`/settlements/${next.id}`, { item_ids: [] })).net, '-300.00');
   await admin.delete(`/settlements/${next.id}`);
   assert.equal((await admin.get(`/settlements/${last.id}`)).net, '-300.00');
+});
+
+test('a later week that is already issued takes a carried balance as a revision, before it can be approved', async () => {
+  const { admin, driver } = await smallFleet(server.url);
+  const issued = async (fields) => advance(admin, await draftFor(admin, driver, fields), 'issue');
+  const negative = await issued({ items: [{ kind: 'advance', amount: '-300' }] });
+  const next = await issued({ ...NEXT_WEEK, items: [{ kind: 'bonus', amount: '1000' }] });
+  const { refused } = await admin.post('/settlements/approve', { settlements: [negative, next] });
+  assert.deepEqual(
+    refused.map(({ id }) => id),
+    [next.id],
+  );
+  const revised = await driver.get(`/settlements/${next.id}`);
+  assert.deepEqual([revised.status, revised.revision, revised.net], ['issued', 2, '700.00']);
+  assert.deepEqual(
+    latestChanges(revised).changes.map((change) => change.after.amount),
+    ['-300.00'],
+  );
+});
+
+test("a payment on a US office's New Year's Eve counts in the old year, wherever the server is", async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: Date.parse('2026-01-01T03:30:00Z') });
+  const owner = await ownerOperator(server.url);
+  const paid = await advance(
+    owner,
+    await draftFor(owner, owner, { items: [{ kind: 'bonus', amount: 5 }] }),
+    'pay-self',
+  );
+  const summary = await owner.get(`/members/${owner.member.id}/year-summary`);
+  assert.deepEqual(
+    [paid.paid_on, paid.year_to_date.year, summary.year, summary.paid],
+    ['2025-12-31', 2025, 2025, '5.00'],
+  );
 });
 
 test('a December week that is paid in January counts in the new year', async () => {

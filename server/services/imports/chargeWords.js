@@ -11,9 +11,11 @@ const KIND_WORDS = [
 ];
 
 export const CANCELLED = /\b(cancell?ed|void(ed)?|declined|denied|rejected)\b/i;
+export const CANCELLED_TYPE = /^(cancell?ed|void(ed)?|declined?|denied|rejected)( (transaction|sale|purchase))?$/i;
 export const PENDING = /\b(pending|pre-?auth\w*)\b/i;
 export const YES = /^(y|yes|true|1|x|c|cancell?ed|void(ed)?)\.?$/i;
 export const TOTAL = /\b(sub-?)?totals?\b/i;
+export const MONEY_BACK = /\b(refund|reversal)\b/i;
 export const REFUND = /\b(refund|reversal|credit(?! card))\b/i;
 
 /** Never a charge, whatever its sign. A bare "payment" is one only when its sign says so. */

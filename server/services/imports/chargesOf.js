@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { lineHolder } from '#rules/imports/importChoices';
 import { roundMoney } from '#rules/money';
-import { kindOf, PAYMENT, REFUND } from './chargeWords.js';
+import { CANCELLED_TYPE, kindOf, MONEY_BACK, PAYMENT, REFUND } from './chargeWords.js';
 import { nameKey } from './identifiers.js';
 
 const ZERO = Big(0);
@@ -85,6 +85,10 @@ export function chargesOf(rows, usualKind) {
     const billed = billedBy(row, sign).round(2);
     if (billed.eq(ZERO)) return setAside('skipped', 'Nothing was billed.');
     if (billed.lt(ZERO) && isPayment(row)) return setAside('skipped', 'A payment or top-up.');
+    // With a credit's sign, a void takes back a row that was charged.
+    if (billed.gt(ZERO) && CANCELLED_TYPE.test(row.text.description)) return setAside('skipped', 'Cancelled.');
+    if (billed.gt(ZERO) && MONEY_BACK.test(wordsOf(row)))
+      return setAside('invalid', 'Called a refund, but signed like the charges. Enter it by hand.');
     const parts = partsOf(row, billed, usualKind);
     if (!parts) return setAside('invalid', 'The cash advance is more than the amount billed.');
 

@@ -5,6 +5,7 @@ import { textOf } from './identifiers.js';
 
 const TIME = /(?:^|[T\s])(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([AP])\.?M\.?)?.*$/i;
 const TWO_WAY = /^(\d{1,2}) (\d{1,2}) (\d\d|\d{4})$/;
+const SHORT_ISO = /^(\d\d)-\d\d-(\d\d)(?!\d)/;
 const SERIAL = /^([3-7]\d{4})([.,]\d+)?$/;
 const SERIAL_DAY_ZERO = '1899-12-30';
 const MINUTES_A_DAY = 1440;
@@ -13,7 +14,7 @@ const MINUTES_A_DAY = 1440;
 const CENTURY_PIVOT = new Date(2050, 0, 1);
 const withYears = (patterns) => patterns.flatMap((pattern) => [`${pattern} yy`, `${pattern} yyyy`]);
 const ONE_WAY_PATTERNS = ['yyyy M d', 'yyyyMMdd', ...withYears(['d MMMM', 'MMMM d'])];
-const TWO_WAY_PATTERNS = { month_first: withYears(['M d']), day_first: withYears(['d M']) };
+const TWO_WAY_PATTERNS = { month_first: withYears(['M d']), day_first: withYears(['d M']), year_first: ['yy M d'] };
 
 /** The day's words and numbers, without a weekday, a time or punctuation. */
 const dayWords = (text) =>
@@ -24,16 +25,29 @@ const dayWords = (text) =>
     .replace(/[\s/.,-]+/g, ' ')
     .trim();
 
+/** In 26-11-02 the year may be at either end. It is the end that hardly changes, since a file covers a year at most. */
+function surveyShortIso(texts) {
+  const canBeYear = (end) => {
+    const values = [...new Set(texts.map((text) => Number(SHORT_ISO.exec(text)[end])))];
+    return Math.max(...values) - Math.min(...values) <= 1;
+  };
+  if (canBeYear(1) === canBeYear(2)) return { isYearUnclear: true, doubtful: texts[0] };
+  return { shown: canBeYear(1) ? 'year_first' : 'day_first' };
+}
+
 /** The order that a file's dates show, and the first date, such as 11/02/2026, that depends on it. */
 export function surveyDates(cells) {
   const shown = new Set();
   let doubtful;
-  for (const text of new Set(cells.map(textOf))) {
-    const [, first, second] = (TWO_WAY.exec(dayWords(text)) ?? []).map(Number);
+  const texts = [...new Set(cells.map(textOf))].filter((text) => TWO_WAY.test(dayWords(text)));
+  for (const text of texts) {
+    const [, first, second] = TWO_WAY.exec(dayWords(text)).map(Number);
     if (first > 12 && second <= 12) shown.add('day_first');
     else if (second > 12 && first <= 12) shown.add('month_first');
     else if (first <= 12 && first !== second) doubtful ??= text;
   }
+  const isDayFirst = shown.size === 1 && shown.has('day_first');
+  if (isDayFirst && texts.every((text) => SHORT_ISO.test(text))) return surveyShortIso(texts);
   return { shown: shown.size === 1 ? [...shown][0] : undefined, isMixed: shown.size > 1, doubtful };
 }
 

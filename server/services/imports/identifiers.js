@@ -12,7 +12,8 @@ export function textOf(cell) {
         .toWellFormed()
         .normalize('NFKC')
         .replace(/[\s\p{Cc}]+/gu, ' ');
-  return tidy.trim();
+  // Providers write ="00123" to keep a spreadsheet from changing a value.
+  return tidy.trim().replace(/^="(.*)"$/, '$1');
 }
 
 // A spreadsheet keeps 15 digits of a number, and may save as few as 6.

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { shiftDay } from '#rules/days';
 import { applyChoices, importTotals } from '#rules/imports/importChoices';
@@ -16,13 +17,11 @@ const LONGEST_TRIP_DAYS = 30;
 const daysOf = (charges) => [...new Set(charges.map(({ date }) => date))].sort();
 
 /** Who had which truck on which days, around these charges. A trip under way keeps its truck until it is delivered. */
-async function findSpells(db, charges, now) {
+async function findSpells(transaction, charges, now) {
   const days = daysOf(charges);
   if (days.length === 0) return [];
-  const trips = await findTruckTrips(
-    db,
-    shiftDay(days[0], -LONGEST_TRIP_DAYS),
-    shiftDay(days.at(-1), LONGEST_TRIP_DAYS),
+  const trips = await transaction((db) =>
+    findTruckTrips(db, shiftDay(days[0], -LONGEST_TRIP_DAYS), shiftDay(days.at(-1), LONGEST_TRIP_DAYS)),
   );
   return trips.map((trip) => ({
     ...trip,
@@ -33,11 +32,11 @@ async function findSpells(db, charges, now) {
 }
 
 /** Trips are read only for the charges that a card or a name does not settle. */
-async function matcherFor(db, charges, drivers, now) {
-  const known = { drivers, remembered: await holderDrivers.recall(db) };
+async function matcherFor(transaction, charges, drivers, now) {
+  const known = { drivers, remembered: await transaction(holderDrivers.recall) };
   const withoutTrips = driverMatcher({ ...known, spells: [] });
   const doubtful = charges.filter((charge) => charge.holder.startsWith('unit:') || !withoutTrips(charge).driver_id);
-  return driverMatcher({ ...known, spells: await findSpells(db, doubtful, now) });
+  return driverMatcher({ ...known, spells: await findSpells(transaction, doubtful, now) });
 }
 
 function checkChoices({ assignments, charged_kinds, driver_id }, { drivers, member, storedKinds }) {
@@ -56,13 +55,19 @@ const asDuplicate = (twin) => ({
   reason: twin.left_out ? 'Left out of an earlier import.' : 'Imported before.',
 });
 
-/** The fate of each of a file's entries, in their order, and the totals. */
-export async function previewImport(db, entries, { choices, member, now }) {
-  const [drivers, storedKinds] = [await findDrivers(db), await chargedKinds.recall(db)];
+/** The fate of each of a file's entries, in their order, and the totals. Other requests get a turn between steps. */
+export async function previewImport(transaction, entries, { choices, member, now }) {
+  const [drivers, storedKinds] = await transaction(async (db) => [
+    await findDrivers(db),
+    await chargedKinds.recall(db),
+  ]);
   checkChoices(choices, { drivers, member, storedKinds });
   const charges = entries.filter((entry) => !entry.state);
-  const twins = findDuplicates(charges, await findImportedCharges(db, daysOf(charges)));
-  const matchDriver = await matcherFor(db, charges, drivers, now);
+  const earlier = await transaction((db) => findImportedCharges(db, daysOf(charges)));
+  await nextTurn();
+  const twins = findDuplicates(charges, earlier);
+  const matchDriver = await matcherFor(transaction, charges, drivers, now);
+  await nextTurn();
 
   const holders = {};
   const matched = entries.map((entry) => {
@@ -72,6 +77,7 @@ export async function previewImport(db, entries, { choices, member, now }) {
     const row = Object.assign({ line, date, kind, amount, memo, holder }, matchDriver(entry));
     return twins.has(entry) ? Object.assign(row, asDuplicate(twins.get(entry))) : row;
   });
+  await nextTurn();
   const charged_kinds = { ...storedKinds, ...choices.charged_kinds };
   const rows = applyChoices(matched, { ...choices, charged_kinds });
   return { ...importTotals(rows), charged_kinds, holders, rows };

@@ -1,18 +1,15 @@
 import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/web-worker';
-import yauzl from 'yauzl';
 import { LIMITS } from '#rules/limits';
 import { Refusal } from '#rules/Refusal';
 import { ensure } from '../../utils/guards.js';
 import { findHeaderRow, ROWS_ABOVE_HEADER, withBestHeader } from './headerRow.js';
 import { textOf } from './identifiers.js';
+import { repackWorkbook } from './repackWorkbook.js';
 
-const UNPACKED_MEGABYTES = 150;
-const SAMPLE_BYTES = 32_000;
 const MOST_COLUMNS = 500;
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -36,11 +33,11 @@ function splitText(text, delimiter, limit) {
   return table;
 }
 
-/** chardet would take most of an import's time, so it gets only the stretch around the first byte that is not ASCII. */
+/** Only UTF-16 has a zero among its first bytes, and its place gives the byte order, with or without a mark. */
 function encodingOf(bytes) {
-  if (isUtf8(bytes)) return 'utf8';
-  const first = bytes.findIndex((byte) => byte > 0x7f);
-  return chardet.detect(bytes.subarray(Math.max(0, first - SAMPLE_BYTES), first + SAMPLE_BYTES));
+  const zero = bytes.subarray(0, 200).indexOf(0);
+  if (zero >= 0) return zero % 2 === 0 ? 'utf16be' : 'utf16le';
+  return isUtf8(bytes) ? 'utf8' : 'windows-1252';
 }
 
 function readText(bytes) {
@@ -56,16 +53,8 @@ function readText(bytes) {
   return table;
 }
 
-/** The workbook reader inflates each part into a buffer of its declared size, so the declared sizes bound it. */
-async function checkUnpackedSize(bytes) {
-  let unpacked = 0;
-  for await (const entry of (await yauzl.fromBufferPromise(bytes)).eachEntry()) unpacked += entry.uncompressedSize;
-  ensure(unpacked <= UNPACKED_MEGABYTES * 2 ** 20, 'import_unpacks_hugely', { megabytes: UNPACKED_MEGABYTES });
-}
-
 async function readSheets(bytes) {
-  await checkUnpackedSize(bytes);
-  const sheets = (await readWorkbook(bytes)).map(({ sheet, data }) => ({
+  const sheets = (await readWorkbook(repackWorkbook(bytes))).map(({ sheet, data }) => ({
     sheet,
     rows: data
       .map((cells, index) => ({ line: index + 1, cells: cells.slice(0, MOST_COLUMNS) }))

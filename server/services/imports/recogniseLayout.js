@@ -56,12 +56,13 @@ function usualKind(columns) {
 
 /** What the file shows beats any answer. With neither, a US-looking file is read month first, and says so. */
 function chooseDateOrder(cells, answer, looksForeign, { questions, notices }) {
-  const { shown, isMixed, doubtful } = surveyDates(cells);
+  const { shown, isMixed, isYearUnclear, doubtful } = surveyDates(cells);
   if (shown || !(doubtful || isMixed)) return shown;
   const finding = isMixed
     ? 'Some dates have the day first and some the month.'
-    : `Day and month cannot be told apart in ${doubtful}.`;
-  const order = answer ?? (isMixed || looksForeign || doubtful.includes('.') ? undefined : 'month_first');
+    : `Day and ${isYearUnclear ? 'year' : 'month'} cannot be told apart in ${doubtful}.`;
+  const order =
+    answer ?? (isMixed || isYearUnclear || looksForeign || doubtful.includes('.') ? undefined : 'month_first');
   if (order) notices.push({ field: 'date_order', message: `${finding} Read as: ${DATE_ORDERS[order].toLowerCase()}.` });
   else questions.push({ field: 'date_order', message: `${finding} Say which comes first.` });
   return order;

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf } from '#rules/days';
 import { isCarried } from '#rules/items';
 import { pick } from '#rules/objects';
+import { revisionChanges } from '#rules/settlementChanges';
 import { chooseLines, dueBy } from '#rules/settlementDraft';
 import { withEvent } from '#rules/settlementStatus';
 import { findWaitingItems } from '../../models/itemModel.js';
-import { findEarliestDraft, lastSettlementNumber } from '../../models/settlementModel.js';
+import { findNextOpen, lastSettlementNumber } from '../../models/settlementModel.js';
 import { derivedId } from '../../utils/derivedId.js';
+import { officeDay } from '../../utils/officeDay.js';
 import { storeChange, storeDrafts } from './settlementStore.js';
 import { withStandings } from './standings.js';
 
@@ -41,21 +42,23 @@ export async function createDrafts({ db, member, now, company }, orders) {
     const allDue = { trip_ids: due.trips.map(({ id }) => id), item_ids: due.items.map(({ id }) => id) };
     return withEvent(chooseLines(blank, waiting, { ...allDue, ...choice }, ID_MAKERS), member, now, 'create');
   });
-  await storeDrafts(db, await withStandings(db, drafts, dayOf(now)));
+  await storeDrafts(db, await withStandings(db, drafts, officeDay(now)));
   return drafts.map(({ id }) => id);
 }
 
 export async function saveOpenSettlement({ db, now }, before, after) {
-  const [counted] = await withStandings(db, [after], dayOf(now));
+  const [counted] = await withStandings(db, [after], officeDay(now));
   return storeChange(db, before, counted);
 }
 
-/** The next settlement must take a carried balance, even if it was drafted before the balance arose. */
-export async function carryIntoDraft(context, driverId) {
+/** The next settlement must take a carried balance, even if it was made first. Once issued, it does so as a revision. */
+export async function carryIntoNext(context, driverId) {
   const { db, member, now } = context;
   const items = (await findWaitingItems(db, [driverId])).filter(isCarried);
-  const draft = items.length > 0 && (await findEarliestDraft(db, driverId));
-  if (!draft) return;
-  const after = chooseLines(draft, { trips: [], items }, {}, ID_MAKERS);
-  await saveOpenSettlement(context, draft, withEvent(after, member, now, 'carry'));
+  const before = items.length > 0 && (await findNextOpen(db, driverId, items[0].date));
+  if (!before) return;
+  const after = chooseLines(before, { trips: [], items }, {}, ID_MAKERS);
+  const changes = before.status === 'draft' ? undefined : revisionChanges(before, after);
+  const revised = { ...after, revision: after.revision + (changes ? 1 : 0) };
+  await saveOpenSettlement(context, before, withEvent(revised, member, now, 'carry', { changes }));
 }

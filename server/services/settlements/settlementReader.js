@@ -1,14 +1,14 @@
-import { dayOf } from '#rules/days';
 import { settlementFlags } from '#rules/settlementFlags';
 import { isFinal, settlementSeenBy } from '#rules/settlementStatus';
 import { findPodTripIds } from '../../models/settlementLineModel.js';
 import { findSettlement, findSettlements } from '../../models/settlementModel.js';
 import { found } from '../../utils/guards.js';
+import { officeDay } from '../../utils/officeDay.js';
 
 /** Flags are worked out on each read: a proof of delivery may arrive, and days pass, with no change to the record. */
 export async function withFlags(db, settlements) {
   const openTrips = settlements.flatMap((settlement) => (isFinal(settlement) ? [] : settlement.trips));
-  const facts = { podTripIds: await findPodTripIds(db, openTrips), today: dayOf(new Date()) };
+  const facts = { podTripIds: await findPodTripIds(db, openTrips), today: officeDay(new Date().toISOString()) };
   return settlements.map((settlement) => ({ ...settlement, flags: settlementFlags(settlement, facts) }));
 }
 

@@ -1,4 +1,3 @@
-import { dayOf } from '#rules/days';
 import { isNegative } from '#rules/money';
 import { invalidFields } from '#rules/Refusal';
 import { settlementLines } from '#rules/settlementChanges';
@@ -6,7 +5,8 @@ import { actionFault, isOwnBusiness, withEvent } from '#rules/settlementStatus';
 import { insertWaitingItems } from '../../models/itemModel.js';
 import { findRow } from '../../models/rowModel.js';
 import { ensure, ensureVersion } from '../../utils/guards.js';
-import { carryIntoDraft, namesOf, saveOpenSettlement } from './drafting.js';
+import { officeDay } from '../../utils/officeDay.js';
+import { carryIntoNext, namesOf, saveOpenSettlement } from './drafting.js';
 import { storeChange } from './settlementStore.js';
 import { withStandings } from './standings.js';
 
@@ -30,20 +30,20 @@ async function approve(context, before) {
   const { db, member, now } = context;
   const { driver_id, net, number, period_end, amount_due } = before;
   const approved = withEvent({ ...before, status: 'approved' }, member, now, 'approve');
-  const [counted] = await withStandings(db, [approved], amount_due === '0.00' ? period_end : dayOf(now));
+  const [counted] = await withStandings(db, [approved], amount_due === '0.00' ? period_end : officeDay(now));
   await storeChange(db, before, counted);
   if (isNegative(net)) {
     const memo = `From settlement ${number}`;
     await insertWaitingItems(db, [
       { driver_id, kind: 'carry_forward', source: 'carried', amount: net, date: period_end, memo },
     ]);
-    await carryIntoDraft(context, driver_id);
+    await carryIntoNext(context, driver_id);
   }
   return counted;
 }
 
 async function pay({ db, member, now }, before, payment) {
-  const paid_on = payment.paid_on ?? dayOf(now);
+  const paid_on = payment.paid_on ?? officeDay(now);
   const [{ year_to_date }] = await withStandings(db, [before], paid_on);
   const paid = { ...before, status: 'paid', paid_on, reference: payment.reference ?? null, year_to_date };
   return storeChange(db, before, withEvent(paid, member, now, 'pay'));

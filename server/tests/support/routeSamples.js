@@ -140,6 +140,7 @@ const SETTLEMENTS = {
   'GET /members/:id/year-summary': [OWNER, onDriver()],
   'POST /imports': [OFFICE, (make) => ({ file: make.fuelFile(), body: { driver_id: make.driver_id, commit: 'true' } })],
   'GET /imports': [ANY_OFFICE, bare],
+  'GET /imports/:id/progress': [OFFICE, on('import')],
   'DELETE /imports/:id': [OFFICE, on('import')],
   'GET /members/:id/charged-kinds': [OFFICE, onDriver()],
   'PUT /members/:id/charged-kinds': [ADMIN, onDriver({ body: { kinds: ['fuel'] } })],

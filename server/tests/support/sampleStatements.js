@@ -5,7 +5,7 @@ import { advance, draftFor, WEEK } from './payroll.js';
 const line = (kind, amount, memo, date) => ({ kind, amount, memo, date });
 
 const USUAL_LINES = [
-  line('fuel', '-342.54', 'ULSD 97.9 gal · TRAVEL PLAZA 12, AMARILLO, TX · #20418'),
+  line('fuel', '-342.54', 'ULSD 97.9 gal · MESA TRUCK CENTER, GALLUP, NM · #63052'),
   line('fuel', '-377.21', '=HYPERLINK("x","Сдача")'),
   line('insurance', '-23.10', '-2+3, "quoted" <b>\nsecond line'),
   line('escrow', '-50.00'),

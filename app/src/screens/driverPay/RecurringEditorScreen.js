@@ -1,5 +1,4 @@
 import { dayOf } from '#rules/days';
-import { formatMoney } from '#rules/money';
 import { describeRecurring, FREQUENCY_LABELS } from '#rules/recurring';
 import { Refusal } from '#rules/Refusal';
 import { newRecurringSchema, recurringEditSchema } from '#rules/schemas/itemSchemas';
@@ -65,7 +64,7 @@ function StoredRule({ rule, navigation }) {
     save: (changes) => changeLedger((api) => api.patch(path, changes)),
   });
   const [remove, isRemoving] = useAction(async () => {
-    const message = `It stops at once. The ${formatMoney(rule.yielded_total)} that it has come to so far stays.`;
+    const message = 'It stops at once. Installments up to today that are waiting or settled stay.';
     const question = { title: 'Delete recurring item?', message, confirmLabel: 'Delete', isDestructive: true };
     if (!(await askToConfirm(question))) return;
     await changeLedger((api) => api.delete(path));

@@ -32,7 +32,7 @@ export function useImportDraft() {
   });
 
   function send(chosenFile, fields) {
-    const onSent = (sent) => update({ progress: { sent, isSaving: fields.commit } });
+    const onSent = (sent) => update({ progress: { sent, savingId: fields.id } });
     onSent(0);
     return uploadImport(client.workspace.api, chosenFile, fields, onSent);
   }
