@@ -12,7 +12,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
 
   function showRefusal({ fields = {}, message, code }) {
     const shownFields = Object.keys(fields).filter((name) => name && form.getValues(name) !== undefined);
-    shownFields.forEach((name) => form.setError(name, { message: fields[name] }));
+    shownFields.forEach((name, index) => form.setError(name, { message: fields[name] }, { shouldFocus: index === 0 }));
     if (shownFields.length === 0) form.setError('root.refusal', { type: code, message });
   }
 

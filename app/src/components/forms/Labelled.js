@@ -1,9 +1,11 @@
 import { View } from 'react-native';
-import { tw } from '../../styles/theme';
+import { palette, tw } from '../../styles/theme';
 import Text from '../common/Text';
 
-export const inputBox = (error) =>
-  tw.style('min-h-12 rounded-lg border-2 bg-white px-3', error ? 'border-red' : 'border-outline');
+export const inputBox = (error) => [
+  tw.style('min-h-12 rounded-lg border-2 bg-white px-3', error ? 'border-red' : 'border-outline'),
+  { outlineColor: error ? palette.red : palette.action },
+];
 
 /** A label above an input, and its error or hint below. */
 export default function Labelled({ label, error, hint, style, children }) {

@@ -50,6 +50,9 @@ export default function MoreScreen({ navigation }) {
           ))}
           <Row icon="logout" tone="red" title={<Text color="red">Sign out</Text>} onPress={signOut} isLast />
         </Card>
+        <Text variant="caption" style={tw`text-center`}>
+          Place data from GeoNames (geonames.org), under CC BY 4.0
+        </Text>
       </Scroller>
     </Screen>
   );
