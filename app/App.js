@@ -5,9 +5,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DialogHost from './src/components/common/DialogHost';
+import { GestureRoot } from './src/components/common/gestures';
 import ToastHost from './src/components/common/ToastHost';
 import ReminderHost from './src/navigation/ReminderHost';
 import RootNavigation from './src/navigation/RootNavigation';
@@ -27,7 +27,7 @@ export default function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={tw`flex-1 bg-page`}>
+    <GestureRoot style={tw`flex-1 bg-page`}>
       <SafeAreaProvider>
         <QueryClientProvider client={client.queries}>
           <StatusBar style="dark" />
@@ -37,6 +37,6 @@ export default function App() {
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -137,7 +137,7 @@ test("stops are added, reordered and swiped away, and a driver's tap meanwhile i
   const trip = await owner.post('/trips', tripBody({ stops: [pickup, fuel, delivery] }));
   const page = await openApp(owner, `trip-editor?id=${trip.id}`);
 
-  const header = button(page, /2\. Fuel/);
+  const header = button(page.getByTestId('swipeable'), /2\. Fuel/);
   await header.hover();
   const { x, y, width } = await header.boundingBox();
   await page.mouse.move(x + width - 10, y + 20);

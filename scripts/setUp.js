@@ -36,7 +36,8 @@ async function buildWebApp() {
   await generateSW({
     globDirectory: 'app/dist',
     globPatterns: ['**/*.{html,js,ttf,png,ico}'],
-    globIgnores: [],
+    // Most servers report no crashes, so the reporter is fetched only when one does.
+    globIgnores: ['**/sentrySdk-*.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     swDest: 'app/dist/offline.js',
     navigateFallback: 'index.html',

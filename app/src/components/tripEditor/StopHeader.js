@@ -1,9 +1,9 @@
 import { Platform, View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
 import { formatDay } from '#rules/days';
 import { day } from '#rules/schemas/fields';
 import { STOP_LABELS } from '#rules/stops';
 import { tw } from '../../styles/theme';
+import { Swipeable } from '../common/gestures';
 import IconButton from '../common/IconButton';
 import IconDisc from '../common/IconDisc';
 import Text from '../common/Text';

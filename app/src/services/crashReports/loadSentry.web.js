@@ -1,2 +1,2 @@
 /** The SDK is a file of its own, outside the first load. */
-export const loadSentry = () => import('@sentry/react-native');
+export const loadSentry = () => import('./sentrySdk');

@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as GestureRoot, Swipeable } from 'react-native-gesture-handler';

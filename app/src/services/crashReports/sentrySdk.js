@@ -1,0 +1,1 @@
+export { close, init, setUser } from '@sentry/react-native';
