@@ -26,13 +26,14 @@ const sameOr = (cached, record) =>
 export function createRecordCache({ collections, storage, prefix, clock, onChange }) {
   const records = Object.fromEntries(Object.keys(collections).map((name) => [name, {}]));
   const pages = {};
-  const changeTicks = new Map();
+  // By collection too: a trip, its conversation and its thread share an id.
+  const changeTicks = Object.fromEntries(Object.keys(collections).map((name) => [name, new Map()]));
   const unsaved = new Set();
   let tick = 0;
   let saveTimer = null;
   let isClosed = false;
 
-  const changedSince = (id, since) => changeTicks.get(id) > since;
+  const changedSince = (name, id, since) => changeTicks[name].get(id) > since;
 
   /** A cache that cannot be saved is fetched again, so a failure here loses nothing. */
   async function save() {
@@ -59,7 +60,7 @@ export function createRecordCache({ collections, storage, prefix, clock, onChang
   function merge(name, incoming, since, into, isFullFetch) {
     for (const record of incoming) {
       const cached = records[name][record.id];
-      const isOvertaken = changedSince(record.id, since);
+      const isOvertaken = changedSince(name, record.id, since);
       const isStale = cached ? cached.version > record.version && (isOvertaken || !isFullFetch) : isOvertaken;
       if (!isStale) into[record.id] = sameOr(cached, record);
     }
@@ -84,7 +85,7 @@ export function createRecordCache({ collections, storage, prefix, clock, onChang
     put(name, incoming, { since = tick } = {}) {
       const byId = merge(name, incoming, since, { ...records[name] });
       tick += 1;
-      incoming.forEach(({ id }) => byId[id] && changeTicks.set(id, tick));
+      incoming.forEach(({ id }) => byId[id] && changeTicks[name].set(id, tick));
       if (incoming.some(({ id }) => byId[id] !== records[name][id])) commit(name, byId);
     },
 
@@ -93,14 +94,14 @@ export function createRecordCache({ collections, storage, prefix, clock, onChang
       tick += 1;
       for (const id of ids) {
         delete byId[id];
-        changeTicks.set(id, tick);
+        changeTicks[name].set(id, tick);
       }
       commit(name, byId);
     },
 
     /** Makes a collection equal to a full fetch, apart from what has changed since the fetch began. */
     replace(name, incoming, { since = tick, fetchedPages } = {}) {
-      const overtaken = Object.values(records[name]).filter(({ id }) => changedSince(id, since));
+      const overtaken = Object.values(records[name]).filter(({ id }) => changedSince(name, id, since));
       pages[name] = fetchedPages;
       commit(name, merge(name, incoming, since, indexById(overtaken), true));
     },
