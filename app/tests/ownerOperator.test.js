@@ -3,9 +3,10 @@ import * as SecureStore from 'expo-secure-store';
 import { client } from '../src/store/client';
 import { see, signOut, startAsOwnerOperator, tap, type } from './support/phone';
 
+/** Unlike `tap`, it does not wait for the tap's work, which may be waiting on a dialog. */
 async function tapOnceReady(name) {
   await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled(), { timeout: 60_000 });
-  await tap(name);
+  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('an owner-operator signs in, hauls a trip and is paid for it', async () => {
@@ -36,7 +37,7 @@ test('an owner-operator signs in, hauls a trip and is paid for it', async () => 
   await tap('This week', 'radio');
   await see('400 mi × $2.50');
   await tap('Save draft');
-  await tap(/paid/i);
+  await tap('Mark paid');
   await tap('Confirm payment');
   await see(/^Paid/);
   await waitFor(
