@@ -3,8 +3,10 @@ import { tw } from '../../styles/theme';
 import Button from '../common/Button';
 import Text from '../common/Text';
 import { stopPosition } from '../trips/tripWords';
+import { useStopTaps } from '../trips/useStopTaps';
 
-export default function NextActionBar({ trip, next, tapButton, undoButton }) {
+export default function NextActionBar({ trip, next }) {
+  const { tapButton, undoButton } = useStopTaps(trip);
   return (
     <>
       <Text variant="small" color="muted" numberOfLines={1}>

@@ -11,6 +11,7 @@ import Text from '../common/Text';
 import { STOP_ICONS } from '../trips/tripLooks';
 import { dockClockText } from '../trips/tripWords';
 import { useStopLinks } from '../trips/useStopLinks';
+import { useStopTaps } from '../trips/useStopTaps';
 
 function RecordedTime({ label, at, zone, isCorrected }) {
   return (
@@ -22,9 +23,10 @@ function RecordedTime({ label, at, zone, isCorrected }) {
 }
 
 /** The expected tap is the screen's main button. Any other stop can be tapped here, for a driver who goes out of order. */
-function useStopButtons(trip, stop, { isNext, tapButton }) {
+function useStopButtons(trip, stop, isNext) {
   const navigation = useNavigation();
   const { navigateButton, shareButton } = useStopLinks(trip, stop);
+  const { tapButton } = useStopTaps(trip);
   const canRecord = trip.driver_id && trip.status !== 'cancelled' && !trip.settlement_id;
   const tap = tapButton({ stop, action: stop.arrived_at ? 'depart' : 'arrive' });
   const tapTitle = `Mark ${tap.title.toLowerCase()}`;
@@ -44,8 +46,8 @@ function useStopButtons(trip, stop, { isNext, tapButton }) {
   ].filter(Boolean);
 }
 
-export default function TimelineStop({ trip, stop, isNext, tapButton }) {
-  const buttons = useStopButtons(trip, stop, { isNext, tapButton });
+export default function TimelineStop({ trip, stop, isNext }) {
+  const buttons = useStopButtons(trip, stop, isNext);
   const { arrived_at, departed_at, time_zone: zone } = stop;
   const finalClock = departed_at && dockClock(trip, stop);
   const isLast = stop.seq === trip.stops.length;

@@ -9,7 +9,6 @@ import NextActionBar from '../../components/tripDetail/NextActionBar';
 import TimelineStop from '../../components/tripDetail/TimelineStop';
 import TripSections from '../../components/tripDetail/TripSections';
 import TripStatusCard from '../../components/tripDetail/TripStatusCard';
-import { useStopTaps } from '../../components/trips/useStopTaps';
 import { withRouteTrip } from '../../components/trips/withRouteTrip';
 import { useMemberName } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';
@@ -22,14 +21,13 @@ function TripDetailScreen({ trip, navigation }) {
   const driverName = useMemberName(trip.driver_id);
   const canEdit = isOffice(member) && trip.status !== 'cancelled';
   const outlook = useOutlooks(useNow())(trip);
-  const taps = useStopTaps(trip);
   const next = outlook?.next;
   // The stops and the main button answer a tap first, and what lies under them follows.
   const deferredTrip = useDeferredValue(trip, null);
 
   const goTo = (screen) => () => navigation.navigate(screen, { id: trip.id });
   const footer = trip.driver_id ? (
-    <NextActionBar trip={trip} next={next} {...taps} />
+    <NextActionBar trip={trip} next={next} />
   ) : (
     <Button isLarge title="Assign a driver" icon="account-plus" onPress={goTo('AssignTrip')} />
   );
@@ -45,13 +43,7 @@ function TripDetailScreen({ trip, navigation }) {
         {outlook?.dock && <DockClockCard trip={trip} stop={next.stop} clock={outlook.dock} />}
         <Card style={tw`gap-0`}>
           {trip.stops.map((stop) => (
-            <TimelineStop
-              key={stop.id}
-              trip={trip}
-              stop={stop}
-              isNext={stop === next?.stop}
-              tapButton={taps.tapButton}
-            />
+            <TimelineStop key={stop.id} trip={trip} stop={stop} isNext={stop === next?.stop} />
           ))}
         </Card>
         {deferredTrip && <TripSections trip={deferredTrip} />}

@@ -37,7 +37,10 @@ export default function TripListScreen({ navigation, route }) {
 
   const { valid, faultAt } = useMemo(() => checkFilters({ ...narrowing, q: search.trim() }), [narrowing, search]);
   // The field and the chips answer first, and the list follows.
-  const filters = useDeferredValue(useMemo(() => ({ ...valid, ...view.filter }), [valid, view]));
+  const filters = useDeferredValue(
+    useMemo(() => ({ ...valid, ...view.filter }), [valid, view]),
+    null,
+  );
 
   const newTrip = { icon: 'plus', label: 'New trip', onPress: () => navigation.navigate('TripEditor') };
   return (
@@ -55,7 +58,7 @@ export default function TripListScreen({ navigation, route }) {
           <AppliedFilters {...valid} onClear={() => setNarrowing(NO_NARROWING)} />
         </View>
       </View>
-      <TripBoard filters={filters} />
+      {filters && <TripBoard filters={filters} />}
       <TripFilterSheet
         visible={isFiltering}
         onClose={() => setIsFiltering(false)}
