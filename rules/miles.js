@@ -34,7 +34,7 @@ export function shareMiles(miles, stops) {
 }
 
 /** The stop at which a trip's driver last unloads before it, among `trips`. */
-export function previousDelivery(trip, trips) {
+function previousDelivery(trip, trips) {
   const startsAt = trip.stops[0].appt_from;
   const pickupOf = (other) => other.stops[0].appt_from;
   const previous = trips

@@ -25,7 +25,7 @@ export const EXTRA_LABELS = {
 
 const timesMiles = (miles, rate) => `${formatCount(miles)} mi × ${formatRate(rate)}`;
 
-export function tripEarnings({ rate_type, rate, loaded_miles, line_haul }) {
+function tripEarnings({ rate_type, rate, loaded_miles, line_haul }) {
   if (rate_type === 'flat') return roundMoney(rate);
   if (rate_type === 'per_mile') return multiplyMoney(rate, loaded_miles);
   if (rate_type === 'percent') return percentOf(rate, line_haul);

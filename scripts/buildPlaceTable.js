@@ -44,10 +44,10 @@ const states = groupBy(zips, ({ state }) => state);
 const mainZones = new Map([...states].map(([state, own]) => [state, commonest(own.map((zip) => zip.lookedUpZone))]));
 
 function zoneOf({ state, county, town, lookedUpZone }) {
-  const { zone, counties = [], towns = [], split = [] } = ZONE_BORDERS[state] ?? {};
+  const { zone, counties = [], towns = [], split = [], mainTowns = [] } = ZONE_BORDERS[state] ?? {};
   const isBeyond =
     counties.includes(county) || towns.includes(town) || (split.includes(county) && lookedUpZone === zone);
-  return isBeyond ? zone : mainZones.get(state);
+  return isBeyond && !mainTowns.includes(town) ? zone : mainZones.get(state);
 }
 
 function townRow(own) {

@@ -6,19 +6,27 @@ const names = (list) => list.split(/,\s+/);
 
 /**
  * The states with a second time zone. A lookup by coordinates errs by many miles at a border, and borders mostly follow
- * county lines, so the counties in the second `zone` are listed. The lookup decides only inside `split` counties.
+ * county lines, so the counties in the second `zone` are listed. The lookup decides only inside `split` counties,
+ * and not for the `towns` that are in the second zone or the `mainTowns` that are not. The borders are those of 49 CFR 71.
  */
 export const ZONE_BORDERS = {
   AK: { zone: 'America/Adak', towns: ['Adak', 'Atka'] },
-  AZ: { zone: MOUNTAIN, split: ['Apache', 'Coconino', 'Navajo'] },
+  AZ: {
+    zone: MOUNTAIN,
+    split: ['Apache', 'Coconino', 'Navajo'],
+    // The Navajo Nation changes its clocks, and the Hopi villages inside it do not.
+    mainTowns: names('Hotevilla, Keams Canyon, Kykotsmovi Village, Polacca, Second Mesa'),
+  },
   FL: {
     zone: CENTRAL,
     counties: names('Bay, Calhoun, Escambia, Holmes, Jackson, Okaloosa, Santa Rosa, Walton, Washington'),
+    towns: ['Wewahitchka'],
   },
   ID: {
     zone: PACIFIC,
     counties: names('Benewah, Bonner, Boundary, Clearwater, Kootenai, Latah, Lewis, Nez Perce, Shoshone'),
     split: ['Idaho'],
+    towns: ['White Bird'],
   },
   IN: {
     zone: CENTRAL,
@@ -45,6 +53,7 @@ export const ZONE_BORDERS = {
     counties: names(`Arthur, Banner, Box Butte, Chase, Cheyenne, Dawes, Deuel, Dundy, Garden, Grant, Hooker, Keith,
       Kimball, Morrill, Perkins, Scotts Bluff, Sheridan, Sioux`),
     split: ['Cherry'],
+    towns: ['Kilgore', 'Nenzel'],
   },
   NV: { zone: MOUNTAIN, towns: ['West Wendover'] },
   OR: { zone: MOUNTAIN, counties: ['Malheur'] },

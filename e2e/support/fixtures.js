@@ -2,8 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../server/tests/support/testServer.js';
 import { openSignalLink } from './signalLink.js';
 
-export function signedInState(origin, { tokens: { user, access_token, refresh_token } }) {
-  const value = JSON.stringify({ user_id: user.id, server_url: origin, access_token, refresh_token });
+export function signedInState(origin, { tokens: { user, access_token, refresh_token, signout_token } }) {
+  const value = JSON.stringify({ user_id: user.id, server_url: origin, access_token, refresh_token, signout_token });
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'credentials', value }] }] };
 }
 

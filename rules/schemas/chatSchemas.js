@@ -6,7 +6,7 @@ import { instant, optional, optionalText, pageFields, queryFlag, uuid, wholeNumb
 
 const CHOOSE_PERSON = 'Choose one other person.';
 
-export const newConversationSchema = z.discriminatedUnion(
+const conversationOfKind = z.discriminatedUnion(
   'kind',
   [
     z.object({
@@ -17,6 +17,11 @@ export const newConversationSchema = z.discriminatedUnion(
   ],
   'Choose one of: direct, trip.',
 );
+
+const withKind = (body) => ({ kind: body?.trip_id ? 'trip' : 'direct', ...body });
+
+/** `kind` may be left out: the other field tells it. */
+export const newConversationSchema = z.preprocess(withKind, conversationOfKind);
 
 export const conversationListQuery = z.object({ ...pageFields, working_set: queryFlag });
 

@@ -4,10 +4,11 @@ import { amount, day, editFields, oneOf, optional, optionalText, text, unitRate,
 
 const fullName = text('Enter your name.');
 
-export const newMemberSchema = z.object({ full_name: fullName, cdl_expiry: optional(day) });
+const newMemberSchema = z.object({ full_name: fullName, cdl_expiry: optional(day) });
 export const newCompanySchema = newMemberSchema.extend({ name: optionalText() });
-export const inviteCodeSchema = z.object({ code: text('Enter the 6-character code.', 40).toUpperCase() });
-export const inviteRedemptionSchema = newMemberSchema.extend(inviteCodeSchema.shape);
+export const inviteRedemptionSchema = newMemberSchema.extend({
+  code: text('Enter the 6-character code.', 40).toUpperCase(),
+});
 export const newInviteSchema = z.object({ role: oneOf(ROLES) });
 
 export const profileSchema = z.object({

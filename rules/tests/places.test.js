@@ -49,9 +49,9 @@ test('nothing is guessed for an unknown, foreign or ambiguous place', () => {
 test('towns near a zone border keep their own time', () => {
   const zones = {
     New_York: ['Chattanooga, TN', 'Indianapolis, IN', 'Louisville, KY'],
-    Chicago: ['Gary, IN', 'Pensacola, FL', 'Williston, ND', 'Columbia, KY', 'Laredo, TX'],
+    Chicago: ['Gary, IN', 'Pensacola, FL', 'Williston, ND', 'Columbia, KY', 'Laredo, TX', 'Wewahitchka, FL'],
     Denver: ['El Paso, TX', 'Ontario, OR', 'Window Rock, AZ', 'Goodland, KS'],
-    Phoenix: ['Yuma, AZ', 'Flagstaff, AZ'],
+    Phoenix: ['Yuma, AZ', 'Flagstaff, AZ', 'Keams Canyon, AZ'],
     Los_Angeles: ['Needles, CA', 'Blaine, WA', "Coeur d'Alene, ID"],
   };
   for (const [zone, towns] of Object.entries(zones)) {

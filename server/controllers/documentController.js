@@ -2,7 +2,6 @@ import { documentSeenBy, mayChangeDocument, OWNER_TABLES } from '#rules/document
 import { invalidFields } from '#rules/Refusal';
 import { isOffice, oversees } from '#rules/roles';
 import { deleteDocumentRow, findDocument, listDocuments, lockDocument } from '../models/documentModel.js';
-import { releaseFile } from '../models/fileModel.js';
 import { findRow, insertRow, updateRow } from '../models/rowModel.js';
 import { announceDocument } from '../services/documents/documentAnnouncer.js';
 import { attachableFile } from '../services/files/fileAccess.js';
@@ -82,10 +81,7 @@ export async function changeDocument(context) {
     const changes = { ...details, ...owner, ...content };
     if (changedFields(document, changes).length === 0) return document;
     ensureVersion(document, version);
-    if (content) {
-      await attachableFile(db, member, content.storage_key, 'storage_keys');
-      await releaseFile(db, document.storage_key);
-    }
+    if (content) await attachableFile(db, member, content.storage_key, 'storage_keys');
     await announceDocument(db, document);
     return { ...document, ...(await updateRow(db, 'documents', document.id, changes)) };
   });
@@ -97,7 +93,6 @@ export async function deleteDocument(context) {
   await context.transaction(async (db) => {
     const document = await lockToChange(db, context.member, context.params.id);
     await deleteDocumentRow(db, document.id);
-    await releaseFile(db, document.storage_key);
     await announceDocument(db, document);
   });
   await sweepFiles(context);

@@ -48,7 +48,7 @@ export async function refreshSession({ db, body, services: { tokens } }) {
 }
 
 export async function endSession({ db, body, services: { tokens } }) {
-  const { sid } = tokens.readRefresh(body.refresh_token);
+  const { sid } = tokens.readSignOut(body.refresh_token);
   await deleteSession(db, sid);
   db.publish('access', sid);
 }

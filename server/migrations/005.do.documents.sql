@@ -44,3 +44,14 @@ CREATE INDEX documents_by_uploader ON documents (company_id, uploaded_by);
 CREATE INDEX documents_by_file ON documents (company_id, storage_key);
 CREATE INDEX documents_by_expiry ON documents (company_id, expiry) WHERE expiry IS NOT NULL;
 CALL keep_within_company('documents');
+
+-- However a record lets go of a file, the next sweep looks at it. The argument names the column that holds the key.
+CREATE FUNCTION release_file() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE files SET review_at = now() WHERE company_id = OLD.company_id AND id = (to_jsonb(OLD) ->> TG_ARGV[0])::uuid;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER release_file AFTER DELETE OR UPDATE OF storage_key ON documents
+  FOR EACH ROW EXECUTE FUNCTION release_file('storage_key');
+CREATE TRIGGER release_file AFTER DELETE OR UPDATE OF receipt_key ON items
+  FOR EACH ROW WHEN (OLD.receipt_key IS NOT NULL) EXECUTE FUNCTION release_file('receipt_key');

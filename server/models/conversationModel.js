@@ -1,6 +1,7 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { isOffice } from '#rules/roles';
 import { pageOf, readCursor } from '../utils/paging.js';
+import { idAmong } from './idAmong.js';
 import { andAll } from './rowModel.js';
 
 const WORKING_SET = 400;
@@ -22,7 +23,7 @@ export const readableBy = (member) =>
 
 export const findConversations = (db, ids) =>
   db.many(sql`
-    SELECT ${WHOLE_CONVERSATION} FROM conversations WHERE company_id = current_company() AND id = ANY (${ids})`);
+    SELECT ${WHOLE_CONVERSATION} FROM conversations WHERE company_id = current_company() AND ${idAmong(ids)}`);
 
 export const findConversation = async (db, id) => (await findConversations(db, [id]))[0] ?? null;
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { pageOf, readCursor } from '../utils/paging.js';
+import { idAmong } from './idAmong.js';
 import { andAll } from './rowModel.js';
 
 const RECENT_TRIP_DOCUMENTS = 200;
@@ -32,7 +33,7 @@ const inWorkingSet = (memberId) => sql`id = ANY (ARRAY(
      ${andAll([memberId && amongOwn(memberId)])}
    ORDER BY created_at DESC, id DESC LIMIT ${RECENT_TRIP_DOCUMENTS})))`;
 
-export const findDocuments = (db, ids) => db.many(sql`${SELECT_DOCUMENTS} AND id = ANY (${ids})`);
+export const findDocuments = (db, ids) => db.many(sql`${SELECT_DOCUMENTS} AND ${idAmong(ids)}`);
 
 export const findDocument = async (db, id) => (await findDocuments(db, [id]))[0] ?? null;
 

@@ -17,9 +17,6 @@ export async function isFileOf(db, key, memberId) {
   return holder !== null;
 }
 
-export const releaseFile = (db, key) =>
-  db.many(sql`UPDATE files SET review_at = now() WHERE company_id = current_company() AND id = ${key}`);
-
 /**
  * A discarded file gives up its key at once, and keeps its bytes for an hour in case a backup is copying them.
  * References are looked for only under the locks, so a record that was being attached meanwhile is seen.

@@ -25,5 +25,11 @@ export const signInRoutes = [
     body: refreshSchema,
     run: refreshSession,
   },
-  { route: 'POST /auth/signout', summary: 'End a session', access: 'public', body: refreshSchema, run: endSession },
+  {
+    route: 'POST /auth/signout',
+    summary: 'End a session, given its refresh token or its signout_token',
+    access: 'public',
+    body: refreshSchema,
+    run: endSession,
+  },
 ];

@@ -61,6 +61,13 @@ test('a client_id is stored once, even when sent at once or after the sender has
   assert.deepEqual(bodies(await messagesOf(dispatcher, trip)), ['At the gate']);
 });
 
+test('a conversation opens from its members or its trip alone', async () => {
+  const { hired, chat } = await newPair();
+  assert.equal((await dispatcher.post('/conversations', { member_ids: [hired.member.id] })).id, chat.id);
+  const trip = await dispatcher.post('/trips', tripBody({ driver_id: hired.member.id }));
+  assert.equal((await hired.post('/conversations', { trip_id: trip.id })).kind, 'trip');
+});
+
 test('sent_at strictly increases under a burst, so paging in either direction misses nothing', async () => {
   const { hired, chat } = await newPair();
   await Promise.all(Array.from({ length: 30 }, (_, index) => say(index % 2 ? hired : dispatcher, chat, `#${index}`)));

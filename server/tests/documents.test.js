@@ -133,6 +133,22 @@ describe('files', () => {
     }
   });
 
+  test('a receipt is let go when its item is deleted or given another', async () => {
+    const owner = await ownerOperator(server.url);
+    const [first, second] = [await postFile(owner), await postFile(owner)].map(({ storage_key }) => storage_key);
+    const fuel = { driver_id: owner.member.id, kind: 'fuel', amount: '-10', date: '2026-11-02' };
+    const { id } = await owner.post('/items', { ...fuel, receipt_key: first });
+    await owner.patch(`/items/${id}`, { receipt_key: second });
+    await sweepAfter(owner, '0');
+    await assert.rejects(owner.get(`/files/${first}`), NOT_FOUND);
+
+    await sweepAfter(owner, '31 days');
+    await owner.get(`/files/${second}`);
+    await owner.delete(`/items/${id}`);
+    await sweepAfter(owner, '0');
+    await assert.rejects(owner.get(`/files/${second}`), NOT_FOUND);
+  });
+
   test('an upload that was never attached is dropped after 30 days, and an attached one is kept', async () => {
     const owner = await ownerOperator(server.url);
     const [loose, document] = [await postFile(owner), await postDocument(owner)];

@@ -107,6 +107,14 @@ test('signing out ends both tokens and the socket of that device, and no other',
   await apiClient(server.url, laptop.access_token).get('/me');
 });
 
+test('a signout_token ends its session and can do nothing else', async () => {
+  const session = await signIn();
+  await assert.rejects(refresh({ refresh_token: session.signout_token }), { status: 401 });
+  await assert.rejects(apiClient(server.url, session.signout_token).get('/me'), { status: 401 });
+  await anyone.post('/auth/signout', { refresh_token: session.signout_token });
+  await assert.rejects(refresh(session), { status: 401 });
+});
+
 test('only an unexpired access token that this server signed is accepted', async () => {
   const { access_token, refresh_token } = await signIn();
   const claims = jwt.decode(access_token);

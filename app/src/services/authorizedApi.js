@@ -63,8 +63,6 @@ export function createAuthorizedApi({ send, serverUrl, vault, credentials, onSig
     patch: verb('patch'),
     delete: verb('delete'),
     socketUrl: () => `${serverUrl.replace(/^http/, 'ws')}/ws?token=${tokens.access_token}`,
-    revoke: () =>
-      send({ baseURL: serverUrl, method: 'post', url: '/auth/signout', data: { refresh_token: tokens.refresh_token } }),
     close() {
       isClosed = true;
     },

@@ -1,6 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { EMPTY_OUTBOX } from '../services/outbox';
+import { createSignOutQueue } from '../services/signOutQueue';
+import { forgetUser, handDeviceTo } from './forgetUser';
 import { createWorkspace } from './workspace';
 
 // Raise this, with a migration, when what the app stores changes shape.
@@ -16,7 +18,7 @@ function combine(features) {
     outboxKinds: merged('outboxKinds'),
     frames: merged('frames'),
     afterSync: listed('afterSync'),
-    onSignOut: listed('onSignOut'),
+    forget: listed('forget'),
   };
 }
 
@@ -27,6 +29,7 @@ function combine(features) {
 export function createClient(platform, featureList) {
   const { storage, vault } = platform;
   const features = combine(featureList);
+  const signOuts = createSignOutQueue(platform);
   const queries = new QueryClient({
     defaultOptions: { queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false } },
   });
@@ -75,6 +78,7 @@ export function createClient(platform, featureList) {
       if (format > STORAGE_FORMAT) return setSession({ phase: 'outdated' });
       if (!format) await storage.write('format', STORAGE_FORMAT);
       if (serverUrl) setSession({ serverUrl });
+      signOuts.flush();
       if (credentials) await openWorkspace(credentials);
       else setSession({ phase: 'signedOut' });
     } catch {
@@ -83,7 +87,9 @@ export function createClient(platform, featureList) {
   }
 
   function wake() {
-    if (stores.session.getState().phase === 'unreadable') restore();
+    const { phase } = stores.session.getState();
+    if (phase === 'unreadable') restore();
+    else if (phase !== 'outdated') signOuts.flush();
     workspace?.socket.reconnect();
   }
 
@@ -117,13 +123,17 @@ export function createClient(platform, featureList) {
     },
 
     /** Takes the reply of any sign-in route. */
-    async signIn({ user, access_token, refresh_token }) {
+    async signIn({ user, access_token, refresh_token, signout_token }) {
       const credentials = {
         user_id: user.id,
         server_url: stores.session.getState().serverUrl,
         access_token,
         refresh_token,
+        signout_token,
       };
+      signOuts.flush();
+      // Failing storage must not keep anyone out. The next sign-in tries again.
+      await handDeviceTo({ features, platform }, user.id).catch(() => {});
       await vault.write(credentials);
       setSession({ hasExpired: false });
       await openWorkspace(credentials);
@@ -131,11 +141,10 @@ export function createClient(platform, featureList) {
 
     /** Ends the session and erases this user's data from the device, unsent work included. */
     async signOut() {
-      const leaving = workspace;
+      const { credentials, prefix } = workspace;
       closeWorkspace({ phase: 'starting' });
-      leaving.api.revoke().catch(() => {});
-      const cleanUps = features.onSignOut.map(async (step) => step(leaving));
-      await Promise.allSettled([vault.clear(), storage.removeUnder(leaving.prefix), ...cleanUps]);
+      await Promise.allSettled([signOuts.add(credentials), vault.clear(), storage.removeUnder(prefix)]);
+      await forgetUser({ features, platform, prefix });
       setSession({ phase: 'signedOut' });
     },
   };

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { isOwnDocument } from '#rules/documents';
 import { isDriver } from '#rules/roles';
-import { localCopyOf, thumbnailOf } from '../services/files/fileTransfer';
+import { fileKeysOf, localCopyOf, thumbnailOf } from '../services/files/fileTransfer';
 import { localFiles } from '../services/files/localFiles';
 import { EMPTY_OUTBOX } from '../services/outbox';
 
@@ -40,12 +40,18 @@ export function keepDocumentsOffline(workspace) {
   if (inTurn.pendingCount === 0) inTurn(fetchCopies, workspace).catch(() => {});
 }
 
-/** While any work is unsent, in any browser tab, a file here may be its only copy, so nothing is dropped. */
-export async function dropOldFiles(workspace) {
-  const { prefix, platform } = workspace;
+/** Drops each file for which `isUnwanted(key, savedAtMs)` holds, unless work that is unsent in any browser tab needs it. */
+export async function dropFiles({ prefix, platform }, isUnwanted) {
   const { waiting, notSent } = (await platform.storage.read(`${prefix}outbox`)) ?? EMPTY_OUTBOX;
-  if (waiting.length + notSent.length > 0) return;
+  const needed = [...waiting, ...notSent].flatMap(fileKeysOf);
+  await localFiles.removeWhere(prefix, (name, savedAt) => {
+    const [key] = name.split('.');
+    return !needed.includes(key) && isUnwanted(key, savedAt);
+  });
+}
+
+export async function dropOldFiles(workspace) {
   const wanted = wantedKeys(workspace);
-  const oldest = Date.parse(platform.clock.now()) - VIEWED_FILE_MS;
-  await localFiles.removeWhere(prefix, (name, savedAt) => savedAt < oldest && !wanted.includes(name.split('.')[0]));
+  const oldest = Date.parse(workspace.platform.clock.now()) - VIEWED_FILE_MS;
+  await dropFiles(workspace, (key, savedAt) => savedAt < oldest && !wanted.includes(key));
 }

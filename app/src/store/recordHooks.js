@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isDriver } from '#rules/roles';
+import { compareNames } from '#rules/sorting';
 import { client } from './client';
 import { useServerData } from './serverHooks';
 
@@ -23,7 +24,7 @@ export function useRecord(name, id) {
   return { data: cached ?? (error?.status === 404 ? undefined : data), error, refetch };
 }
 
-const byText = (field) => (left, right) => left[field].localeCompare(right[field], 'en', { numeric: true });
+const byText = (field) => (left, right) => compareNames(left[field], right[field]);
 
 /** Current members, by name. */
 export function useMembers() {

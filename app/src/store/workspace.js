@@ -1,6 +1,7 @@
 import { createAuthorizedApi } from '../services/authorizedApi';
 import { createLiveSocket } from '../services/liveSocket';
 import { createOutbox } from '../services/outbox';
+import { forgetUser, prefixOf } from './forgetUser';
 import { createQueryRefresher } from './queryRefresher';
 import { createRecordCache } from './recordCache';
 import { refreshWorkingSet } from './workingSet';
@@ -11,7 +12,7 @@ const RESYNC_MS = 5000;
 export function createWorkspace({ platform, features, stores, queries, credentials, onSignedOut }) {
   const { storage, clock } = platform;
   const { collections, outboxKinds, frames } = features;
-  const prefix = `user/${credentials.user_id}/`;
+  const prefix = prefixOf(credentials.user_id);
   const refresher = createQueryRefresher(queries, clock);
   let syncs = Promise.resolve();
   let resyncTimer;
@@ -57,6 +58,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     if (!identity.member || (before && before.member?.id !== identity.member.id)) {
       Object.keys(collections).forEach((name) => cache.replace(name, []));
       queries.clear();
+      forgetUser({ features, platform, prefix });
     }
     if (JSON.stringify(identity) === JSON.stringify(before)) return;
     stores.session.setState({ identity });
@@ -116,6 +118,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     outbox,
     socket,
     platform,
+    credentials,
     prefix,
     sync,
     setIdentity,

@@ -55,7 +55,8 @@ export async function handPhoneTo(world, user) {
   await phone.pass(0);
   if (!phone.client) await phone.launch();
   if (phone.client.workspace) {
-    await phone.client.workspace.api.revoke();
+    const { api, credentials } = phone.client.workspace;
+    await api.post('/auth/signout', { refresh_token: credentials.refresh_token });
     phone.client.wake();
     await phone.pass(60_000);
   }

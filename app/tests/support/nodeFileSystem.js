@@ -30,7 +30,7 @@ export class File extends Entry {
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
   write = (bytes) => fs.writeFileSync(this.uri, bytes);
-  move = async (destination) => fs.renameSync(this.uri, destination.uri);
+  moveSync = (destination) => fs.renameSync(this.uri, destination.uri);
 }
 
 export class Directory extends Entry {

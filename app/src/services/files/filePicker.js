@@ -21,7 +21,9 @@ const PICKERS = {
 export const isCameraDenied = async () => (await ImagePicker.getCameraPermissionsAsync()).status === 'denied';
 export const askForCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
-async function readyToSend({ uri, name, mimeType: mime }) {
+async function readyToSend({ uri, name, size, mimeType: mime }) {
+  // Before it is read: a phone has no memory for a huge one. A picture may yet shrink to fit.
+  if (mime === PDF && size > LIMITS.fileBytes) throw new Refusal('file_too_large');
   if (mime === PDF) return { uri, mime };
   try {
     return { uri: await shrinkPhoto(uri), mime: 'image/jpeg' };

@@ -4,6 +4,10 @@ import { localFiles } from './localFiles';
 
 export const UPLOAD_LANE = 'uploads';
 
+/** The keys of the files that an outbox item uploads. */
+export const fileKeysOf = ({ payload: { storage_keys, attachment_key, receipt_key } }) =>
+  storage_keys ?? [attachment_key, receipt_key].filter(Boolean);
+
 /** Long enough for one bar of signal, about 10 kB a second. */
 export const transferTimeout = (bytes) => 60_000 + Math.round(bytes / 10);
 
@@ -27,7 +31,7 @@ export async function sendFile({ api, prefix }, key) {
 async function download({ api, prefix }, key, name, link) {
   const file = await api.get(`/files/${key}`);
   // Followed at the address that this device reaches the server by, which need not be the public one.
-  const path = file[link].slice(file[link].indexOf('/downloads'));
+  const path = file[link].slice(file[link].indexOf('/downloads?'));
   const { data, headers } = await api.request({
     url: path,
     responseType: 'arraybuffer',

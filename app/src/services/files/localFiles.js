@@ -7,6 +7,9 @@ import { FILE_EXTENSIONS } from '#rules/files';
 const folderOf = (prefix) => new Directory(Paths.document, prefix, 'files');
 const fileOf = (prefix, name, mime) => new File(folderOf(prefix), `${name}.${FILE_EXTENSIONS[mime]}`);
 
+// Where the pickers, the resizer and sharing leave their own copies, in the cache folder.
+const TEMPORARY_FOLDERS = ['ImagePicker', 'DocumentPicker', 'ImageManipulator', 'shared'];
+
 /** Files on this device, by user `prefix` and name. */
 export const localFiles = {
   readBytes: (uri) => new File(uri).bytes(),
@@ -27,7 +30,8 @@ export const localFiles = {
     if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder.uri.replace('file://', ''));
     const partial = new File(folder, `${name}.partial`);
     partial.write(bytes);
-    await partial.move(fileOf(prefix, name, mime), { overwrite: true });
+    // With no pause after the write, two downloads of one file cannot take each other's partial copy.
+    partial.moveSync(fileOf(prefix, name, mime), { overwrite: true });
   },
 
   /** Removes each file for which `isUnwanted(name, savedAtMs)` holds. */
@@ -36,5 +40,10 @@ export const localFiles = {
     for (const file of folderOf(prefix).list()) {
       if (isUnwanted(file.name.replace(/\.\w+$/, ''), file.lastModified)) file.delete();
     }
+  },
+
+  removeTemporary() {
+    const folders = TEMPORARY_FOLDERS.map((name) => new Directory(Paths.cache, name));
+    folders.filter(({ exists }) => exists).forEach((folder) => folder.delete());
   },
 };

@@ -26,4 +26,7 @@ export const localFiles = {
       await del(key);
     }
   },
+
+  /** A browser reads picked files where they lie. */
+  removeTemporary() {},
 };

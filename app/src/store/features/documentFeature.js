@@ -1,7 +1,7 @@
 import { sendFile, UPLOAD_LANE } from '../../services/files/fileTransfer';
 import { localFiles } from '../../services/files/localFiles';
 import { cancelAllReminders } from '../../services/reminders/reminderScheduler';
-import { dropOldFiles, keepDocumentsOffline, standingThenNewest } from '../offlineDocuments';
+import { dropFiles, dropOldFiles, keepDocumentsOffline, standingThenNewest } from '../offlineDocuments';
 
 // Long enough for the server to join 50 pages.
 const JOIN_TIMEOUT = { timeout: 90_000 };
@@ -42,5 +42,5 @@ export const documentFeature = {
   },
   frames: { 'document.updated': (_document, workspace) => keepDocumentsOffline(workspace) },
   afterSync: [keepDocumentsOffline, (workspace) => dropOldFiles(workspace).catch(() => {})],
-  onSignOut: [({ prefix }) => localFiles.removeWhere(prefix, () => true), cancelAllReminders],
+  forget: [(user) => dropFiles(user, () => true), localFiles.removeTemporary, cancelAllReminders],
 };

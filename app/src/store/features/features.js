@@ -11,6 +11,7 @@ import { tripFeature } from './tripFeature';
  *   outboxKinds  by kind: `send(item, workspace)`, `lane`, and `discard(item, workspace)` for one that is given up
  *   frames       by type: `(data, workspace)`, for socket frames that need more than a cache update
  *   afterSync    `(workspace)`, after the working sets are fetched; a throw makes the sync run again
- *   onSignOut    `(workspace)`, to erase what it keeps outside the user's storage prefix
+ *   forget       `({ platform, prefix })`, to erase what it keeps outside the cache and unsent work does not need, when
+ *                the user signs out, leaves the company or is followed by another
  */
 export const FEATURES = [companyFeature, tripFeature, settlementFeature, documentFeature, chatFeature];
