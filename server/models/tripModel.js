@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { omit } from '#rules/objects';
 import { pickupDay } from '#rules/stops';
 import { searchText } from '#rules/tripSearch';
+import { idAmong } from './idAmong.js';
 import { insertRow, insertRows, updateRow } from './rowModel.js';
 import { insertTripTerms, replaceTripTerms } from './tripTermModel.js';
 
@@ -20,7 +21,7 @@ export const WHOLE_TRIP = sql`
     FROM loads WHERE company_id = trips.company_id AND trip_id = trips.id) AS load) AS loads`;
 
 export const findTrips = (db, ids) =>
-  db.many(sql`SELECT ${WHOLE_TRIP} FROM trips WHERE company_id = current_company() AND id = ANY (${ids})`);
+  db.many(sql`SELECT ${WHOLE_TRIP} FROM trips WHERE company_id = current_company() AND ${idAmong(ids)}`);
 
 export const findTrip = async (db, id) => (await findTrips(db, [id]))[0] ?? null;
 
