@@ -4,6 +4,7 @@ import { LIMITS } from '#rules/limits';
 import { FileReply } from '../utils/FileReply.js';
 import { ensure } from '../utils/guards.js';
 import { JsonReply } from '../utils/JsonReply.js';
+import { createUploadTurns } from './uploadTurns.js';
 import { runUseCase } from './useCaseRunner.js';
 
 const readJson = express.json({ limit: LIMITS.jsonBytes });
@@ -29,17 +30,24 @@ export function apiRouter(routeTable, services) {
     next();
   }
 
+  async function readInput(entry, request, response) {
+    if (entry.receive) {
+      // A reader would wait for ever on a request that was abandoned before its turn.
+      ensure(!request.destroyed, 'invalid_input');
+      await promisify(entry.receive)(request, response);
+    }
+    const { params, query, body, file, ip, protocol, host } = request;
+    return { params, query, body, file, ip, origin: services.settings.publicUrl ?? `${protocol}://${host}` };
+  }
+
+  const inUploadTurn = createUploadTurns();
   const router = express.Router();
   for (const entry of routeTable) {
     const gate = entry.access === 'public' ? [] : [readToken];
     const parsers = entry.body && !entry.receive ? [refuseOtherBodies, readJson] : [];
     router[entry.method](entry.path, ...gate, ...parsers, async (request, response) => {
-      const result = await runUseCase(services, entry, request.claims, async () => {
-        if (entry.receive) await promisify(entry.receive)(request, response);
-        const { params, query, body, file, ip, protocol, host } = request;
-        return { params, query, body, file, ip, origin: services.settings.publicUrl ?? `${protocol}://${host}` };
-      });
-      sendResult(response, entry, result);
+      const run = () => runUseCase(services, entry, request.claims, () => readInput(entry, request, response));
+      sendResult(response, entry, await (entry.receive ? inUploadTurn(request.claims.sub, run) : run()));
     });
   }
   return router;

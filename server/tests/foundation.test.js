@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
+import { request } from 'node:http';
 import { after, describe, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { CLOSE_AND_RESYNC } from '#rules/protocol';
 import { maintainEmbedded } from '../services/housekeeping.js';
 import { eventually } from './support/eventually.js';
 import { hire, ownerOperator, tripBody } from './support/fleet.js';
+import { postFile } from './support/sampleFiles.js';
 import { startTestServer } from './support/testServer.js';
 
 const ALLOWANCE = 300;
@@ -52,6 +54,21 @@ describe('requests', () => {
   test('an unchanged list is answered with 304', async () => {
     const etag = (await admin.request('GET', '/members')).headers.get('etag');
     assert.equal((await admin.request('GET', '/members', undefined, { 'if-none-match': etag })).status, 304);
+  });
+
+  test("uploads that stall hold up only their sender's next one, and only until they are dropped", async () => {
+    const sender = await ownerOperator(server.url);
+    const headers = {
+      authorization: `Bearer ${sender.tokens.access_token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+      expect: '100-continue',
+    };
+    const stalled = Array.from({ length: 8 }, () => request(`${server.url}/files`, { method: 'POST', headers }));
+    await Promise.all(stalled.map((upload) => once(upload, 'continue')));
+    const waiting = postFile(sender);
+    assert.equal(await Promise.race([waiting.then(() => 'sender'), postFile(admin).then(() => 'other')]), 'other');
+    for (const upload of stalled.reverse()) upload.on('error', () => {}).destroy();
+    assert.equal((await waiting).pages, 1);
   });
 
   test('a body that is not JSON is refused rather than ignored', async () => {
