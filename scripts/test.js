@@ -24,6 +24,7 @@ const CHECKS = [
   [nodeTest('rules/tests', 'server/tests'), { env: { TEST_DATABASE_URL: '' } }],
   [`npx expo export --platform ios --platform android --output-dir .expo/phones ${bytecodeFlag}`, { cwd }],
   ...(process.env.TEST_DATABASE_URL ? [[nodeTest('server/tests')]] : []),
+  ['node scripts/checkPackage.js'],
   ['npx eslint --max-warnings 0 . && npx prettier --check --log-level warn .'],
 ];
 
