@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { RATE_TYPES } from '../payTerms.js';
 import { STOP_TYPES } from '../stops.js';
+import { TRIP_STATUSES } from '../tracking.js';
 import {
   amount,
   baseRate,
@@ -77,4 +78,4 @@ const tripSchema = z.object({
 });
 
 export const newTripSchema = tripSchema.extend(createFields);
-export const tripEditSchema = tripSchema.partial().extend(editFields);
+export const tripEditSchema = tripSchema.partial().extend({ ...editFields, status: oneOf(TRIP_STATUSES).optional() });

@@ -50,8 +50,13 @@ const comparable = (trip) => ({
   loads: trip.loads.map((load) => omit(load, ['trip_id', 'seq'])),
 });
 
-export async function changeTrip({ db, member, params, body: { version, ...changes } }) {
+export async function changeTrip({ db, member, params, body: { version, status, ...changes } }) {
   const before = found(await lockTrip(db, params.id));
+  // A whole trip may be sent back with its status, but an attempt to set one must not pass for a success.
+  if (status && status !== before.status) {
+    ensureVersion(before, version);
+    throw invalidFields({ status: "A trip's status follows its stops. To cancel it, use POST /trips/:id/cancel." });
+  }
   const after = await applyChanges(db, before, changes);
   const fields = changedFields(comparable(before), comparable(after));
   if (fields.length === 0) return before;

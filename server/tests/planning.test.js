@@ -130,3 +130,9 @@ test('a delivered trip cannot be reassigned', async () => {
   const trip = await deliveredTrip(dispatcher, driver);
   await assert.rejects(edit(trip, { driver_id: colleague.member.id }), { code: 'trip_delivered' });
 });
+
+test('a trip can be sent back whole, but an edit cannot set its status', async () => {
+  const trip = await dispatcher.post('/trips', tripBody({ driver_id: driver.member.id }));
+  assert.deepEqual(await dispatcher.patch(`/trips/${trip.id}`, trip), trip);
+  await assert.rejects(dispatcher.patch(`/trips/${trip.id}`, { status: 'cancelled' }), { status: 400 });
+});

@@ -10,13 +10,19 @@ const PROMISE_MS = 2 * 24 * 60 * 60 * 1000;
 const inTurn = pLimit(1);
 const isSame = (left, right) => ['day', 'at', 'title', 'body'].every((field) => left[field] === right[field]);
 
+// Android drops a force-stopped app's alarms and still lists them as pending, so each is set again after a start.
+const daysSetSinceStart = new Set();
+
 /** One that is due is left alone: Android may be holding it back to save power. */
 async function reconcile(planned, now) {
   const pending = await pushGateway.pending();
   const isAmong = (list) => (reminder) => list.some((other) => isSame(reminder, other));
   for (const reminder of pending)
     if (reminder.at > now && !isAmong(planned)(reminder)) await pushGateway.cancel(reminder);
-  for (const reminder of planned) if (!isAmong(pending)(reminder)) await pushGateway.schedule(reminder);
+  for (const reminder of planned) {
+    if (!daysSetSinceStart.has(reminder.day) || !isAmong(pending)(reminder)) await pushGateway.schedule(reminder);
+    daysSetSinceStart.add(reminder.day);
+  }
 }
 
 /**

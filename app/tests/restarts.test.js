@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Notifications from 'expo-notifications';
+import { pushGateway } from '../src/services/reminders/pushGateway';
+import { syncReminders } from '../src/services/reminders/reminderScheduler';
+import { storage } from '../src/services/storage';
+import { vault } from '../src/services/vault';
+import { planReminders } from '#rules/reminders';
+
+test('a reinstalled app does not take up the session that the keychain kept', async () => {
+  await vault.write({ user_id: 'someone' });
+  expect(await vault.read()).toEqual({ user_id: 'someone' });
+  await AsyncStorage.clear();
+  expect(await vault.read()).toBeNull();
+});
+
+test('reminders from before the app started are set again, once, since a forced stop drops their alarms', async () => {
+  const now = '2030-03-01T00:00:00.000Z';
+  const expirations = [{ label: 'CDL', due: '2031-01-01' }];
+  for (const reminder of planReminders(expirations, Date.parse(now))) await pushGateway.schedule(reminder);
+  Notifications.scheduleNotificationAsync.mockClear();
+
+  const workspace = { prefix: 'user/', platform: { storage, clock: { now: () => now } } };
+  await syncReminders(workspace, expirations);
+  await syncReminders(workspace, expirations);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(3);
+  expect(await pushGateway.pending()).toHaveLength(3);
+});
