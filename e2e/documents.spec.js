@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { dayInZone } from '#rules/zones';
 import { shiftDay } from '#rules/days';
-import { smallFleet } from '../server/tests/support/fleet.js';
+import { deliveredTrip, smallFleet } from '../server/tests/support/fleet.js';
 import { downloadFile, postDocument, samplePdf, samplePhoto } from '../server/tests/support/sampleFiles.js';
 import { button, confirm, expect, field, test, text } from './support/fixtures.js';
 import { chooseFiles } from './support/chooseFiles.js';
@@ -60,6 +60,16 @@ test('a document added with no signal waits, arrives once, and can be renewed, c
   await confirm(office, 'Delete');
   await expect(text(office, 'No expiry dates yet')).toBeVisible();
   await expect(text(page, 'No documents yet')).toBeVisible();
+});
+
+test("trips' paperwork is listed after the papers that expire", async ({ server, openApp }) => {
+  const { admin, driver } = await smallFleet(server.url);
+  await postDocument(admin, { doc_type: 'insurance', owner_type: 'company' });
+  await postDocument(driver, { doc_type: 'pod', trip_id: (await deliveredTrip(admin, driver)).id });
+  const page = await openApp(admin, 'documents');
+  await expect(page.getByRole('heading')).toHaveText(['Documents', 'Company safety', 'Trip paperwork']);
+  await choice(page, 'Trip paperwork').click();
+  await expect(button(page, /Insurance|Proof of delivery/)).toHaveText([/Proof of delivery.*L-1001/]);
 });
 
 test("a driver's document opens with no signal, though they never opened it before", async ({ server, openApp }) => {

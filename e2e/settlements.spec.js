@@ -1,7 +1,7 @@
 import { deliveredTrip, haul, ownerOperator, smallFleet, tripBody } from '../server/tests/support/fleet.js';
 import { addItem, advance, draftFor, WEEK } from '../server/tests/support/payroll.js';
 import { choose, enterTrip } from './support/enterTrip.js';
-import { button, confirm, expect, field, openTab, test, text } from './support/fixtures.js';
+import { button, confirm, expect, field, test, text } from './support/fixtures.js';
 import {
   addLine,
   expectLiveTotals,
@@ -189,9 +189,8 @@ test("a carrier's real week for one truck, entered through the screens, comes ou
   await expect(button(page, 'Arrived').first()).toBeVisible();
   await haul(owner, (await owner.get('/trips')).items[0]);
 
-  await button(page, 'Back').click();
-  await openTab(page, 'Settlements');
-  await button(page, 'New settlement').click();
+  await button(page, 'Build a settlement').click();
+  await expect(field(page, 'To')).toHaveValue('2019-09-08');
   await setPeriod(page, { period_start: '2019-09-03', period_end: '2019-09-09' });
   await addLine(page, 'Empty miles', '4.48', 'Deadhead to pickup');
   await addLine(page, 'Insurance', '23.10', 'Non-trucking liability');
@@ -208,4 +207,21 @@ test("a carrier's real week for one truck, entered through the screens, comes ou
   await button(page, 'Confirm payment').click();
   await expectStatus(page, 'Paid');
   await expect(button(page, /Escrow balance/)).toContainText('$50.00');
+  await button(page, 'Back').click();
+  await button(page, 'Open settlement').click();
+  await expectStatus(page, 'Paid');
+});
+
+test("an owner-operator's new settlement starts with the trip that they delivered today", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await ownerOperator(server.url);
+  const trip = await owner.post('/trips', tripBody({ driver_id: owner.member.id }));
+  for (const action of ['arrive', 'depart']) await owner.post(`/stops/${trip.stops[1].id}/${action}`, {});
+  const page = await openApp(owner, 'settlement-editor');
+  await expectLiveTotals(page, { Net: '$1,000.00' });
+  await page.getByRole('radio', { name: 'Last week' }).click();
+  await expect(text(page, 'after the period')).toBeVisible();
+  await expectLiveTotals(page, { Net: '$0.00' });
 });

@@ -28,7 +28,7 @@ export default function DocumentActions({ id }) {
     showDone('Document deleted');
   });
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw`flex-row flex-wrap gap-2`}>
       <Button variant="dangerLink" title="Delete" isBusy={isRemoving} onPress={remove} style={tw`grow`} />
       <Button
         variant="secondary"

@@ -37,7 +37,7 @@ export default function DocumentView({ document }) {
       footer={waiting_keys ? <WaitingUploads documents={[document]} /> : actions}
     >
       {expiry && (
-        <View style={[readableColumn, tw`flex-row items-center justify-between gap-2 px-4 py-2`]}>
+        <View style={[readableColumn, tw`flex-row flex-wrap items-center justify-between gap-x-2 px-4 py-2`]}>
           <Text variant="small">Expiry date</Text>
           <ExpiryBadge due={expiry} today={today} />
         </View>

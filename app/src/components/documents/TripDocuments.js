@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
+import { counted } from '#rules/counted';
 import { DOCUMENT_LABELS } from '#rules/documents';
 import { useTripDocuments } from '../../store/documentHooks';
 import { tw } from '../../styles/theme';
@@ -21,7 +22,7 @@ function DocumentTile({ document: { id, doc_type, storage_key, pages, waiting_ke
         {DOCUMENT_LABELS[doc_type]}
       </Text>
       <Text variant="caption" color={waiting_keys && 'amber'}>
-        {waiting_keys ? 'Not sent yet' : `${pages} ${pages === 1 ? 'page' : 'pages'}`}
+        {waiting_keys ? 'Not sent yet' : counted(pages, 'page')}
       </Text>
     </Touchable>
   );

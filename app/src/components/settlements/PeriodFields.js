@@ -13,7 +13,8 @@ import Field from '../forms/Field';
 export function usePayWeeks() {
   const { pay_week_starts_on = 1 } = useCompany();
   const today = dayOf(new Date(useNow()));
-  return { lastWeek: lastCompletePayWeek(today, pay_week_starts_on), thisWeek: payWeekOf(today, pay_week_starts_on) };
+  const weekOf = (day) => payWeekOf(day, pay_week_starts_on);
+  return { lastWeek: lastCompletePayWeek(today, pay_week_starts_on), thisWeek: weekOf(today), weekOf };
 }
 
 /** A form's `period_start` and `period_end`, with the two usual weeks a tap away. */
@@ -42,7 +43,7 @@ export default function PeriodFields({ form, fault }) {
         {dateField('period_start', 'From')}
         {dateField('period_end', 'To')}
       </View>
-      <View style={isWide && tw`pt-6`}>
+      <View style={isWide ? tw`pt-6` : tw`pt-1`}>
         <Chips label="Pay week" options={options} value={chosen?.value} onChange={choose} />
       </View>
     </View>

@@ -9,12 +9,12 @@ import { STATUS_LOOKS } from './settlementLooks';
 export default function StatusBand({ status, aside }) {
   const { tone, icon } = STATUS_LOOKS[status];
   return (
-    <View style={tw`flex-row items-center gap-2 bg-${tone}-tint px-4 py-2`}>
+    <View style={tw`flex-row flex-wrap items-center gap-x-2 bg-${tone}-tint px-4 py-2`}>
       <Icon name={icon} size={18} color={tone} />
       <Text variant="label" color={tone}>
         {STATUS_LABELS[status]}
       </Text>
-      <Text variant="small" color={tone} style={tw`flex-1 text-right`}>
+      <Text variant="small" color={tone} style={tw`ml-auto shrink`}>
         {aside}
       </Text>
     </View>

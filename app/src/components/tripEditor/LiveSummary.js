@@ -12,9 +12,9 @@ export default function LiveSummary() {
   const eta = plan?.stops.at(-1).eta;
   if (!eta && trip.total_pay === null) return null;
   return (
-    <View role="group" aria-label="Estimate" style={tw`flex-row items-center gap-2`}>
+    <View role="group" aria-label="Estimate" style={tw`flex-row flex-wrap items-center gap-x-2`}>
       <VerdictPill verdict={plan?.verdict} />
-      <Text variant="small" color="muted" numberOfLines={1} style={tw`flex-1`}>
+      <Text variant="small" color="muted" style={tw`grow`}>
         {eta && `ETA ${formatInZone(eta, trip.stops.at(-1).time_zone, 'ddd HH:mm z')}`}
       </Text>
       {trip.total_pay !== null && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatCount, formatMoney, formatRate, isNegative, isPositive, negateMoney } from '#rules/money';
 import { isAdmin, isOwnerOperator } from '#rules/roles';
@@ -5,10 +6,15 @@ import { hasRunningCosts, tripProfit } from '#rules/tripProfit';
 import { useCachedRecord } from '../../store/recordHooks';
 import { useCompany, useMember } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
+import Notice from '../common/Notice';
 import Text from '../common/Text';
 import ValueLine from '../common/ValueLine';
 
-const NO_COSTS = 'To see profit and the break-even rate, enter your mpg and fuel price under More, in Company.';
+function NoCosts() {
+  const navigation = useNavigation();
+  const action = { title: 'Enter them', onPress: () => navigation.navigate('Company') };
+  return <Notice text="Profit and the break-even rate need your mpg and fuel price." action={action} />;
+}
 
 function Cost({ amount, ...line }) {
   return isPositive(amount) && <ValueLine {...line} value={formatMoney(negateMoney(amount))} />;
@@ -21,8 +27,10 @@ export default function ProfitLines({ trip }) {
   if (!isAdmin(useMember())) return null;
   const estimate = tripProfit(trip, company, { isOwnerDriving: Boolean(driver) && isOwnerOperator(driver) });
   if (!estimate) {
-    return (
-      <Text variant="caption">{hasRunningCosts(company) ? 'Profit needs the miles and the line haul.' : NO_COSTS}</Text>
+    return hasRunningCosts(company) ? (
+      <Text variant="caption">Profit needs the miles and the line haul.</Text>
+    ) : (
+      <NoCosts />
     );
   }
 

@@ -3,6 +3,7 @@ import Pill from '../common/Pill';
 import Text from '../common/Text';
 import PayLines from './PayLines';
 import ProfitLines from './ProfitLines';
+import SettlementLink from './SettlementLink';
 
 /** A trip's pay, with its profit for an admin. */
 export default function TripPayCard({ trip }) {
@@ -23,6 +24,7 @@ export default function TripPayCard({ trip }) {
           <ProfitLines trip={trip} />
         </>
       )}
+      <SettlementLink trip={trip} />
     </Card>
   );
 }

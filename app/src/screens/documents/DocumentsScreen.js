@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { OWNER_LABELS, ownerName, ownerOf } from '#rules/documents';
-import { groupBy } from '#rules/objects';
 import BlankSlate from '../../components/common/BlankSlate';
 import Chips from '../../components/common/Chips';
 import FloatingButton from '../../components/common/FloatingButton';
@@ -9,33 +7,23 @@ import List from '../../components/common/List';
 import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
+import { GROUP_LABELS, groupedRows } from '../../components/documents/documentGroups';
 import DocumentRow from '../../components/documents/DocumentRow';
 import { useNewPages } from '../../components/documents/useNewPages';
 import WaitingUploads from '../../components/documents/WaitingUploads';
 import FileSourceSheet from '../../components/files/FileSourceSheet';
 import { useFleet, useToday } from '../../store/expirationHooks';
-import { standingThenNewest } from '../../store/offlineDocuments';
 import { useCollection } from '../../store/recordHooks';
 import { useHasSynced, useIsOffline } from '../../store/sessionHooks';
 import { readableColumn, tw } from '../../styles/theme';
 
 const FILTERS = [
   { value: null, label: 'All' },
-  ...Object.entries(OWNER_LABELS).map(([value, label]) => ({ value, label })),
+  ...Object.entries(GROUP_LABELS).map(([value, label]) => ({ value, label })),
 ];
 
-const alphabet = new Intl.Collator('en', { numeric: true });
-
-/** Each owner type's heading, then its papers by owner, then its trips' paperwork. */
-function groupedRows(documents, fleet, filter) {
-  const nameOf = (document) => ownerName(document.owner_type, ownerOf(document, fleet));
-  const byOwner = (left, right) => (left.trip_id || right.trip_id ? 0 : alphabet.compare(nameOf(left), nameOf(right)));
-  const inOrder = (left, right) => byOwner(left, right) || standingThenNewest(left, right);
-  const groups = groupBy(documents, (document) => document.owner_type);
-  return Object.entries(OWNER_LABELS)
-    .filter(([type]) => groups.has(type) && (filter ?? type) === type)
-    .flatMap(([type, heading]) => [{ id: type, heading }, ...groups.get(type).sort(inOrder)]);
-}
+const PAPER_HINT = 'Add a CDL, medical card, registration or insurance, and you will be reminded before it expires.';
+const TRIP_HINT = 'Open a trip and tap Scan POD/BOL.';
 
 export default function DocumentsScreen({ navigation }) {
   const documents = useCollection('documents');
@@ -59,7 +47,7 @@ export default function DocumentsScreen({ navigation }) {
     <BlankSlate
       icon="file-document-outline"
       title={filter ? 'None of these yet' : 'No documents yet'}
-      hint="Add a CDL, medical card, registration or insurance, and you will be reminded before it expires."
+      hint={filter === 'trip' ? TRIP_HINT : PAPER_HINT}
     />
   );
 

@@ -33,9 +33,11 @@ export default function MoreScreen({ navigation }) {
             <Text variant="title" numberOfLines={2}>
               {member.full_name}
             </Text>
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {company.name}
-            </Text>
+            {company.name !== member.full_name && (
+              <Text variant="small" color="muted" numberOfLines={2}>
+                {company.name}
+              </Text>
+            )}
             <Text variant="caption">{describeRoles(member)}</Text>
           </View>
         </Card>

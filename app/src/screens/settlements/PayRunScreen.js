@@ -50,7 +50,8 @@ export default function PayRunScreen() {
   async function draftAll(period) {
     const { items } = await saveMany('/pay-runs', period);
     if (items.length > 0) selection.select(items);
-    showDone(items.length > 0 ? `${counted(items.length, 'settlement')} drafted` : 'Nobody else has anything waiting');
+    const nobody = hasRows ? 'Nobody else has anything waiting' : 'Nobody has anything waiting for this period';
+    showDone(items.length > 0 ? `${counted(items.length, 'settlement')} drafted` : nobody);
   }
 
   const header = (

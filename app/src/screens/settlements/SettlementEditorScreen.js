@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { day as daySchema } from '#rules/schemas/fields';
 import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
@@ -47,9 +48,12 @@ function Lines({ editor: { isAskable, periodFault, candidates, sheet, tick }, di
   );
 }
 
-function Editor({ settlement, driverId }) {
+function Editor({ settlement, driverId, day }) {
   const payees = usePayeeOptions();
-  const editor = useSettlementEditor(settlement, driverId ?? (payees.length === 1 ? payees[0].value : null));
+  const editor = useSettlementEditor(settlement, {
+    driverId: driverId ?? (payees.length === 1 ? payees[0].value : null),
+    day,
+  });
   const { form, sheet } = editor;
   const [lineSheet, setLineSheet] = useState(null);
   // A new line that was closed unfinished opens again as it was left.
@@ -101,9 +105,10 @@ function Editor({ settlement, driverId }) {
 }
 
 export default function SettlementEditorScreen({ route }) {
-  const { id, driverId } = route.params ?? {};
+  const { id, driverId, day } = route.params ?? {};
   const { data, ...pending } = useRecord('settlements', id);
   const hasSynced = useHasSynced();
-  if (id ? data : hasSynced) return <Editor settlement={data} driverId={driverId} />;
+  if (id ? data : hasSynced)
+    return <Editor settlement={data} driverId={driverId} day={daySchema.safeParse(day).data} />;
   return <PendingScreen title="Settlement" {...pending} />;
 }

@@ -23,7 +23,7 @@ function NoSettlements({ filters, onClear, isForOffice }) {
     return <BlankSlate icon="filter-off-outline" title="No settlements match" action={action} />;
   }
   const hint = isForOffice
-    ? 'Once a trip is delivered, start a settlement, or draft everyone’s with a pay run.'
+    ? 'A settlement adds up delivered trips and takes off fuel and other costs. Tap New settlement to start one.'
     : 'When the office issues your pay, you can check every line of it here.';
   return <BlankSlate icon="wallet-outline" title="No settlements yet" hint={hint} />;
 }
@@ -55,7 +55,9 @@ export default function SettlementsScreen({ navigation }) {
     <Screen title="Settlements">
       <List
         data={settlements}
-        renderItem={({ item }) => <SettlementRow settlement={item} hasDriver={isForOffice} isWide={isWide} />}
+        renderItem={({ item }) => (
+          <SettlementRow settlement={item} hasDriver={isForOffice && item.driver_id !== soleDriverId} isWide={isWide} />
+        )}
         onEndReached={loadMore}
         hasFloatingButton={isForOffice}
         ListHeaderComponent={header}

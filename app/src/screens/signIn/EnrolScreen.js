@@ -1,3 +1,4 @@
+import { invalidFields } from '#rules/Refusal';
 import { inviteRedemptionSchema, newCompanySchema } from '#rules/schemas/companySchemas';
 import Card from '../../components/common/Card';
 import DateBox from '../../components/forms/DateBox';
@@ -7,6 +8,10 @@ import OnboardingSteps from '../../components/signIn/OnboardingSteps';
 import { client } from '../../store/client';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 
+function throwAtItsField(error) {
+  throw error.code === 'invalid_invite' ? invalidFields({ code: error.message }) : error;
+}
+
 export default function EnrolScreen({ route }) {
   const { isJoining } = route.params;
   const form = useSchemaForm({
@@ -14,7 +19,7 @@ export default function EnrolScreen({ route }) {
     defaultValues: { code: '', full_name: '', name: '', cdl_expiry: null },
     async onSubmit(values) {
       const { api, setIdentity, socket } = client.workspace;
-      setIdentity(await api.post(isJoining ? '/invites/redeem' : '/companies', values));
+      setIdentity(await api.post(isJoining ? '/invites/redeem' : '/companies', values).catch(throwAtItsField));
       socket.reconnect();
     },
   });

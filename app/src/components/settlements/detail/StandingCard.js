@@ -35,7 +35,7 @@ export default function StandingCard({ settlement, breakdown }) {
       icon: 'calendar-check',
       tone: 'blue',
       value: formatMoney(year_to_date.net),
-      onPress: () => navigate('YearSummary', { id }),
+      onPress: () => navigate('YearSummary', { id, year: year_to_date.year }),
     },
   ];
   return (

@@ -21,7 +21,6 @@ export default function ItemTicks({ items, disputedIds, onTick, onEdit }) {
       isLocked={item.required}
       onToggle={() => onTick([item], !item.isTicked)}
       action={action}
-      style={!action && tw`pr-8`}
     >
       <MoneyLine label={itemLabel(item)} detail={detailOf(item)} amount={item.amount} isLeftOut={!item.isTicked} />
       <LinePills line={item} disputedIds={disputedIds} />

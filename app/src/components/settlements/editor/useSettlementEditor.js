@@ -12,15 +12,19 @@ import { useNewId } from '../../../utils/useNewId';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { periodFaults } from '../periodFaults';
 import { usePayWeeks } from '../PeriodFields';
+import { useOwnLatestWeek } from './useOwnLatestWeek';
 
 const HEADING = ['driver_id', 'period_start', 'period_end'];
 const TOPICS = ['ledger', 'settlement', 'trip', 'document'];
 
-/** The editor's form, with the `sheet` of lines and totals that it comes to. Without a `settlement` it drafts one. */
-export function useSettlementEditor(settlement, driverId) {
+/**
+ * The editor's form, with the `sheet` of lines and totals that it comes to. Without a `settlement` it drafts one, for
+ * the pay week of `day` or else for last week.
+ */
+export function useSettlementEditor(settlement, { driverId, day }) {
   const navigation = useNavigation();
   const newId = useNewId();
-  const { lastWeek } = usePayWeeks();
+  const { lastWeek, weekOf } = usePayWeeks();
   const [seenVersion, setSeenVersion] = useState(settlement?.version);
   const isNew = !settlement;
   // A save whose reply was lost has made the draft all the same, and saving again must then edit it.
@@ -30,7 +34,7 @@ export function useSettlementEditor(settlement, driverId) {
   const form = useSchemaForm({
     schema: isNew ? newSettlementSchema : settlementEditSchema,
     defaultValues: {
-      ...(isNew ? { driver_id: driverId ?? null, ...lastWeek } : pick(settlement, HEADING)),
+      ...(isNew ? { driver_id: driverId ?? null, ...(day ? weekOf(day) : lastWeek) } : pick(settlement, HEADING)),
       note: '',
       ticks: {},
       typed: [],
@@ -48,6 +52,7 @@ export function useSettlementEditor(settlement, driverId) {
     topics: TOPICS,
     gcTime: 0,
   });
+  useOwnLatestWeek(form, candidates.data, isNew);
   const sheet = useMemo(
     () => candidates.data && settlementSheet(candidates.data, { ticks, typed, isNew }),
     [candidates.data, ticks, typed, isNew],

@@ -27,8 +27,8 @@ function SettlementRow({ settlement, hasDriver, isWide }) {
       <StatusBand status={status} aside={period} />
       <View style={tw.style('gap-2 px-4 py-3', isWide && 'flex-row items-center gap-6')}>
         <View style={isWide && tw`flex-1`}>
-          <View style={!isWide && tw`flex-row items-center gap-3`}>
-            <Text variant="strong" numberOfLines={1} style={!isWide && tw`flex-1`}>
+          <View style={!isWide && tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
+            <Text variant="strong" numberOfLines={1} style={tw`max-w-full`}>
               {hasDriver ? driver_name : name}
             </Text>
             <Text variant="caption">{hasDriver ? `No. ${number} · ${tripCount}` : tripCount}</Text>

@@ -4,7 +4,7 @@ import { formatMoney, negateMoney, sumMoney } from '#rules/money';
 import { BALANCE_TOPICS } from '../../../store/ledgerHooks';
 import { useServerData } from '../../../store/serverHooks';
 import { tw } from '../../../styles/theme';
-import Card from '../../common/Card';
+import GreenBanner from '../../banner/GreenBanner';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 
@@ -21,12 +21,7 @@ export default function UnpaidBanner({ driverId }) {
   };
   const shown = (amount) => (amount ? formatMoney(amount) : '…');
   return (
-    <Card
-      style={tw`gap-2 overflow-hidden bg-action`}
-      onPress={() => navigation.navigate('DriverPay', { id: driverId })}
-    >
-      <View style={tw`absolute -top-12 -right-8 h-36 w-36 rounded-full bg-black/10`} />
-      <View style={tw`absolute right-24 -bottom-16 h-28 w-28 rounded-full bg-black/10`} />
+    <GreenBanner style={tw`gap-2`} onPress={() => navigation.navigate('DriverPay', { id: driverId })}>
       <View style={tw`flex-row items-center`}>
         <View style={tw`flex-1`}>
           <Text variant="small" color="white">
@@ -50,6 +45,6 @@ export default function UnpaidBanner({ driverId }) {
           </View>
         ))}
       </View>
-    </Card>
+    </GreenBanner>
   );
 }

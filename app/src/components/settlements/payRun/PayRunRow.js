@@ -25,8 +25,8 @@ function PayRunRow({ settlement, isTicked, onToggle, refusal, isWide }) {
     >
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`flex-1`}>
-          <View style={tw`flex-row gap-3`}>
-            <Text variant="strong" numberOfLines={1} style={tw`flex-1`}>
+          <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+            <Text variant="strong" numberOfLines={1} style={tw`max-w-full`}>
               {driver_name}
             </Text>
             {!isWide && (
