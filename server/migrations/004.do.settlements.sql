@@ -39,7 +39,9 @@ CREATE TABLE settlements (
 );
 CREATE INDEX settlements_by_period ON settlements (company_id, period_end, number);
 CREATE INDEX settlements_by_status ON settlements (company_id, status, period_end, number);
-CREATE INDEX settlements_by_driver ON settlements (company_id, driver_id, period_end, number);
+-- Balances add up a driver's whole history, which this lets them do without reading the wide rows.
+CREATE INDEX settlements_by_driver ON settlements (company_id, driver_id, period_end, number)
+  INCLUDE (id, status, counted_on, gross, deductions, net, amount_due, escrow_change, carried_in);
 CALL keep_within_company('settlements');
 
 ALTER TABLE trips ADD FOREIGN KEY (company_id, settlement_id) REFERENCES settlements;

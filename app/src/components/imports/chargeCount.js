@@ -1,3 +1,3 @@
-import { formatCount } from '#rules/money';
+import { counted } from '#rules/counted';
 
-export const chargeCount = (count) => `${formatCount(count)} ${count === 1 ? 'charge' : 'charges'}`;
+export const chargeCount = (count) => counted(count, 'charge');

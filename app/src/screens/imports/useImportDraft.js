@@ -72,7 +72,8 @@ export function useImportDraft() {
     reread: (changes) => run(() => read(file, { ...answers, ...changes })),
     save: () => run(save),
     answer: (changes) => update({ answers: { ...answers, ...changes } }),
-    choose: (changes) => update({ choices: { ...choices, ...changes } }),
+    // A choice made during a save would show, but not be saved.
+    choose: (changes) => isBusy || update({ choices: { ...choices, ...changes } }),
     editColumns: () => update({ step: 'columns' }),
     restart: () => setState(START),
   };
