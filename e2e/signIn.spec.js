@@ -38,7 +38,7 @@ test('sign-in says when the server is unreachable or slow, and offers Retry', as
 });
 
 test('the web app opens with no network after one visit, and signing out erases it', async ({ server, openApp }) => {
-  const page = await openApp(await ownerOperator(server.url), 'more', { serviceWorkers: 'allow' });
+  const page = await openApp(await ownerOperator(server.url), '', { serviceWorkers: 'allow' });
   await expect(text(page, "Pat O'Brien")).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.goOffline();
@@ -46,6 +46,7 @@ test('the web app opens with no network after one visit, and signing out erases 
   await expect(text(page, "Pat O'Brien")).toBeVisible();
   await expect(text(page, 'Offline')).toBeVisible();
 
+  await openTab(page, 'More');
   await button(page, 'Sign out').click();
   await confirm(page, 'Sign out');
   await expect(field(page, 'E-mail address')).toBeVisible();

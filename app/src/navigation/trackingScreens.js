@@ -5,7 +5,7 @@ import TripHistoryScreen from '../screens/trips/TripHistoryScreen';
 import TripListScreen from '../screens/trips/TripListScreen';
 
 export const trackingScreens = [
-  { name: 'Trips', path: '', component: HomeScreen, tab: { icon: 'truck' } },
+  { name: 'Trips', path: 'home', component: HomeScreen, tab: { icon: 'truck' } },
   { name: 'TripList', path: 'trips', component: TripListScreen },
   { name: 'TripDetail', path: 'trips/:id', component: TripDetailScreen },
   { name: 'TripHistory', path: 'trips/:id/history', component: TripHistoryScreen },
