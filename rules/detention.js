@@ -9,7 +9,7 @@ const BILLING_STEP_MINUTES = 15;
 export const toWholeMinute = (instant) => `${instant.slice(0, 16)}:00.000Z`;
 
 /** When free time at a stop runs out, or null if the stop earns no detention. */
-export function freeTimeEnd(trip, stop) {
+function freeTimeEnd(trip, stop) {
   if (!isDockStop(stop) || !stop.arrived_at) return null;
   if (minutesBetween(stop.appt_to, toWholeMinute(stop.arrived_at)) > LATE_GRACE_MINUTES) return null;
   return addMinutes(later(stop.arrived_at, stop.appt_from), trip.detention_free_minutes ?? DEFAULT_FREE_MINUTES);

@@ -1,6 +1,7 @@
 import { daysBetween } from './days.js';
 import { DOCUMENT_LABELS, documentSeenBy, OWNER_TABLES, ownerName, ownerOf } from './documents.js';
 import { isOffice } from './roles.js';
+import { compareCodes } from './sorting.js';
 
 const AMBER_DAYS = 30;
 
@@ -45,16 +46,14 @@ function ofDocuments(viewer, fleet) {
   });
 }
 
-export const comesBefore = (left, right) => left.due < right.due || (left.due === right.due && left.id < right.id);
+export const soonestFirst = (left, right) => compareCodes(left.due, right.due) || compareCodes(left.id, right.id);
 
 /**
  * Every date that a member should watch, soonest first. `fleet` holds `members`, `trucks`, `trailers` and `documents`,
  * each by id. Removed members and retired equipment are left out, with their documents.
  */
 export const listExpirations = (viewer, fleet) =>
-  [...ofRecords(viewer, fleet), ...ofDocuments(viewer, fleet)].sort((left, right) =>
-    comesBefore(left, right) ? -1 : 1,
-  );
+  [...ofRecords(viewer, fleet), ...ofDocuments(viewer, fleet)].sort(soonestFirst);
 
 /** A paper is good through the day that it expires on. */
 export function expiryStatus(due, today) {

@@ -1,5 +1,6 @@
 import { dockClock } from './detention.js';
 import { planTrip } from './plan.js';
+import { compareCodes } from './sorting.js';
 import { lastDelivery } from './stops.js';
 import { isOpen, lastTap } from './tracking.js';
 import { minutesBetween } from './zones.js';
@@ -57,7 +58,7 @@ export function tripOutlook(trip, company, now) {
 
 /** Trouble first, then what is moving and what is waiting, soonest pickup first; then finished trips, latest first. */
 export function inBoardOrder(trips, alertOf) {
-  const byPickup = (left, right) => (left.pickup_at + left.id < right.pickup_at + right.id ? -1 : 1);
+  const byPickup = (left, right) => compareCodes(left.pickup_at, right.pickup_at) || compareCodes(left.id, right.id);
   const open = trips.filter(isOpen).map((trip) => ({ trip, rank: BOARD_ORDER.indexOf(alertOf(trip) ?? trip.status) }));
   return [
     ...open.sort((left, right) => left.rank - right.rank || byPickup(left.trip, right.trip)).map(({ trip }) => trip),

@@ -1,3 +1,4 @@
+import { compareCodes } from '../sorting.js';
 import { knownPlace } from '../tripForm/stopValues.js';
 import { placeKey, wordsOf } from './placeKey.js';
 
@@ -6,7 +7,7 @@ const SUGGESTIONS = 6;
 /** The distinct places of some trips, latest first. */
 export function recentPlaces(trips) {
   const stops = trips.flatMap((trip) => trip.stops).filter((stop) => stop.time_zone);
-  stops.sort((left, right) => (left.appt_from < right.appt_from ? 1 : -1));
+  stops.sort((left, right) => compareCodes(right.appt_from, left.appt_from));
   const byAddress = new Map();
   for (const stop of stops) if (!byAddress.has(stop.address)) byAddress.set(stop.address, stop);
   return [...byAddress.values()].map((stop) => ({ place: knownPlace(stop), words: wordsOf(stop.address) }));

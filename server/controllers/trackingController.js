@@ -16,8 +16,10 @@ const stopUseCase =
   (action, change) =>
   async ({ db, member, params, now, body: { client_id, ...input } }) => {
     const before = await lockTripOfStop(db, params.id);
+    // A change that was applied is confirmed whatever has happened since, with no body if the trip has been taken away.
+    const isRepeat = before && client_id && (await hasTripEvent(db, before.id, client_id, member.id));
+    if (isRepeat) return tripSeenBy(member, before) ?? undefined;
     ensure(before && oversees(member, before.driver_id), 'trip_not_yours');
-    if (client_id && (await hasTripEvent(db, before.id, client_id))) return tripSeenBy(member, before);
 
     const after = change(before, { action, ...input, stop_id: params.id }, now);
     const details = { stop_id: params.id, from: stopTimes(before, params.id), to: stopTimes(after, params.id) };

@@ -7,7 +7,7 @@ import { insertRow, insertRows, updateRow } from './rowModel.js';
 import { insertTripTerms, replaceTripTerms } from './tripTermModel.js';
 
 /** The select list of a whole trip, with its stops and loads, from `trips`. */
-export const WHOLE_TRIP = sql`
+const WHOLE_TRIP = sql`
   trips.company_id, trips.id, reference, trips.driver_id, truck_id, trailer_id, trips.status, rate_type, trips.rate,
   line_haul, empty_rate, surcharge_rate, stop_rate, detention_rate, detention_free_minutes, entered_terms, hours_left,
   loaded_miles, empty_miles, earnings, extras, total_pay, trips.pickup_at, delivered_on, trips.settlement_id,

@@ -56,6 +56,16 @@ describe('taps', () => {
     assert.equal((await driver.get(`/trips/${trip.id}/history`)).items.length, 2);
   });
 
+  test('a tap whose reply was lost is confirmed after a reassignment, without showing the trip', async () => {
+    const trip = await assign();
+    const [path, body] = [`/stops/${trip.stops[0].id}/arrive`, { client_id: crypto.randomUUID() }];
+    await driver.post(path, body);
+    await dispatcher.patch(`/trips/${trip.id}`, { driver_id: colleague.member.id });
+    assert.ok(!(await driver.post(path, body)));
+    await dispatcher.patch(`/trips/${trip.id}`, { driver_id: driver.member.id });
+    await assert.rejects(colleague.post(path, body), { code: 'trip_not_yours' });
+  });
+
   test('a tap on an unassigned, cancelled or reassigned trip is refused with the reason', async () => {
     const [unassigned, cancelled, moved] = [await assign({ driver_id: null }), await assign(), await assign()];
     await dispatcher.post(`/trips/${cancelled.id}/cancel`);

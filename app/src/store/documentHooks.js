@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { ownerName, ownerOf } from '#rules/documents';
 import { LIMITS } from '#rules/limits';
 import { indexById } from '#rules/objects';
+import { compareCodes } from '#rules/sorting';
 import { client } from './client';
 import { useCollection } from './recordHooks';
 import { useServerData } from './serverHooks';
@@ -15,7 +16,7 @@ export function useTripDocuments(tripId) {
   const { data } = useServerData('/documents', { params, topics: ['document'] });
   return useMemo(() => {
     const all = [...(data?.items ?? []), ...cached.filter((document) => document.trip_id === tripId)];
-    return Object.values(indexById(all)).sort((left, right) => (left.created_at < right.created_at ? -1 : 1));
+    return Object.values(indexById(all)).sort((left, right) => compareCodes(left.created_at, right.created_at));
   }, [data, cached, tripId]);
 }
 

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { isOwnDocument } from '#rules/documents';
 import { isDriver } from '#rules/roles';
+import { compareCodes } from '#rules/sorting';
 import { fileKeysOf, localCopyOf, thumbnailOf } from '../services/files/fileTransfer';
 import { localFiles } from '../services/files/localFiles';
 import { EMPTY_OUTBOX } from '../services/outbox';
@@ -12,7 +13,7 @@ const inTurn = pLimit(1);
 
 /** The papers that an inspector asks for come before the trips' paperwork. */
 export const standingThenNewest = (left, right) =>
-  Boolean(left.trip_id) - Boolean(right.trip_id) || (left.created_at < right.created_at ? 1 : -1);
+  Boolean(left.trip_id) - Boolean(right.trip_id) || compareCodes(right.created_at, left.created_at);
 
 function wantedKeys({ cache, identity }) {
   const { member } = identity();

@@ -124,11 +124,11 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     setIdentity,
     identity: () => stores.session.getState().identity,
 
-    /** Runs a request whose reply is a record of a collection, and shows that record everywhere. */
+    /** Runs a request whose reply, if any, is a record of a collection, and shows that record everywhere. */
     async save(name, request) {
       const since = cache.mark();
       const record = await request(api);
-      cache.put(name, [record], { since });
+      if (record) cache.put(name, [record], { since });
       refresher.touch(collections[name].topic);
       return record;
     },

@@ -29,11 +29,14 @@ export async function expectAllWorkAccountedFor({ phone, admin, user, trips }) {
   const accepted = (kind) => user.accepted.filter((item) => item.kind === kind);
   const byUser = (field) => (record) => record[field] === user.member.id;
   expect(waiting).toEqual([]);
+  // A removed member cannot learn what became of a request whose reply was lost.
+  const { member } = await user.call('get', '/me');
 
   for (const { id } of trips) {
     const taps = accepted('stop.tap').filter(({ payload }) => payload.trip_id === id);
     const events = (await itemsAt(admin, `/trips/${id}/history`)).filter(byUser('member_id'));
     const stops = indexById((await admin.call('get', `/trips/${id}`)).stops);
+    if (member) expect(events.filter(isNotSent)).toEqual([]);
     // Repeating a tap succeeds and keeps the first time, so it leaves no event.
     const isRepeat = ({ payload }) => stops[payload.stop_id][TAP_FIELDS[payload.action]];
     expectAppliedInOrder(

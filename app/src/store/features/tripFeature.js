@@ -1,4 +1,5 @@
 import { Refusal } from '#rules/Refusal';
+import { compareCodes } from '#rules/sorting';
 import { applyTap, correctTimes, isOpen, undoTap } from '#rules/tracking';
 
 /** What a driver can queue: the rule that shows it at once, and the request that stores it. */
@@ -44,7 +45,7 @@ export const tripFeature = {
       topic: 'trip',
       path: '/trips',
       maxBytes: 1_600_000,
-      keepFirst: (left, right) => isOpen(right) - isOpen(left) || right.pickup_at.localeCompare(left.pickup_at),
+      keepFirst: (left, right) => isOpen(right) - isOpen(left) || compareCodes(right.pickup_at, left.pickup_at),
       overlay: withWaitingChanges,
     },
   },
