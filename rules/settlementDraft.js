@@ -4,6 +4,7 @@ import { indexById, pick } from './objects.js';
 import { Refusal } from './Refusal.js';
 import { detentionDoubt } from './settlementFlags.js';
 import { settlementTotals } from './settlementTotals.js';
+import { compareCodes } from './sorting.js';
 import { firstPickup, lastDelivery } from './stops.js';
 import { earningsArithmetic } from './tripPay.js';
 import { dayInZone } from './zones.js';
@@ -51,10 +52,9 @@ function choose(held, waiting, ids, errorCode) {
   return { kept, added };
 }
 
-const compareText = (left, right) => Number(left > right) - Number(left < right);
 const inTripOrder = (left, right) =>
-  compareText(left.delivered_on + left.picked_up_on, right.delivered_on + right.picked_up_on) ||
-  compareText(left.reference, right.reference);
+  compareCodes(left.delivered_on + left.picked_up_on, right.delivered_on + right.picked_up_on) ||
+  compareCodes(left.reference, right.reference);
 
 /**
  * A settlement with the chosen lines, and their totals. A list of ids that is left out means no change. Whatever the

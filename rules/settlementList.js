@@ -1,11 +1,12 @@
 import { sumMoney } from './money.js';
 import { indexById } from './objects.js';
+import { compareCodes } from './sorting.js';
 
 /** What must be paid out. One driver's negative net takes nothing from another's pay. */
 export const totalDue = (settlements) => sumMoney(settlements.map(({ amount_due }) => amount_due));
 
 export const latestFirst = (left, right) =>
-  right.period_end.localeCompare(left.period_end) || right.number - left.number;
+  compareCodes(right.period_end, left.period_end) || right.number - left.number;
 
 const matches = (settlement, { driver_id, status, from, to }) =>
   (!driver_id || settlement.driver_id === driver_id) &&

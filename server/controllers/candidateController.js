@@ -5,6 +5,7 @@ import { groupBy, pick } from '#rules/objects';
 import { dueBy, extraItems, tripSnapshot } from '#rules/settlementDraft';
 import { tripFlags } from '#rules/settlementFlags';
 import { sumItems } from '#rules/settlementTotals';
+import { compareCodes } from '#rules/sorting';
 import { findEscrow } from '../models/balanceModel.js';
 import { findWaitingItems } from '../models/itemModel.js';
 import { findPodTripIds, findTripsNotOffered, findWaitingTrips } from '../models/settlementLineModel.js';
@@ -42,7 +43,7 @@ async function dueLines(db, driver, until) {
   };
 }
 
-const by = (field) => (left, right) => left[field].localeCompare(right[field]);
+const by = (field) => (left, right) => compareCodes(left[field], right[field]);
 
 /** All that the editor offers for a driver and a period. It stores nothing. */
 export async function showCandidates({ db, query, now }) {

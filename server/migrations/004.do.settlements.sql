@@ -37,7 +37,7 @@ CREATE TABLE settlements (
   FOREIGN KEY (company_id, driver_id) REFERENCES members,
   FOREIGN KEY (company_id, created_by) REFERENCES members
 );
-CREATE INDEX settlements_by_period ON settlements (company_id, period_end, number);
+CREATE INDEX settlements_by_period ON settlements (company_id, period_end, number) INCLUDE (status, net);
 CREATE INDEX settlements_by_status ON settlements (company_id, status, period_end, number);
 -- Balances add up a driver's whole history, which this lets them do without reading the wide rows.
 CREATE INDEX settlements_by_driver ON settlements (company_id, driver_id, period_end, number)
@@ -98,6 +98,7 @@ CREATE TABLE items (
   CHECK (source NOT IN ('trip_extra', 'typed') OR settlement_id IS NOT NULL),
   CHECK ((source = 'carried') = (kind = 'carry_forward'))
 );
+CREATE INDEX items_by_date ON items (company_id, date, id);
 CREATE INDEX items_by_driver ON items (company_id, driver_id, date, id);
 CREATE INDEX items_waiting ON items (company_id, driver_id, date, id) WHERE settlement_id IS NULL;
 CREATE INDEX items_by_settlement ON items (company_id, settlement_id) WHERE settlement_id IS NOT NULL;

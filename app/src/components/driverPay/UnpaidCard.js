@@ -1,3 +1,4 @@
+import { counted } from '#rules/counted';
 import { formatMoney, isNegative, negateMoney } from '#rules/money';
 import Card from '../common/Card';
 import MoneySummary from '../common/MoneySummary';
@@ -5,7 +6,7 @@ import ValueLine from '../common/ValueLine';
 
 export default function UnpaidCard({ unpaid: { total, trip_count, trips, credits, charges, in_settlements } }) {
   const lines = [
-    { label: `${trip_count} delivered ${trip_count === 1 ? 'trip' : 'trips'}`, amount: trips },
+    { label: counted(trip_count, 'delivered trip'), amount: trips },
     { label: 'Other pay and reimbursements', amount: credits },
     { label: 'Deductions', detail: 'Waiting, and recurring up to today', amount: negateMoney(charges) },
     { label: 'In issued settlements', amount: in_settlements },

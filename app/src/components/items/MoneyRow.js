@@ -15,9 +15,9 @@ export default function MoneyRow({ icon, tone, leading, title, detail, amount, c
       style={tw.style('min-h-16 flex-row items-center gap-3 px-4 py-3', !isLast && 'border-b border-line')}
     >
       {leading ?? <IconDisc icon={icon} tone={tone} />}
-      <View style={tw`flex-1`}>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text numberOfLines={2} style={tw`flex-1`}>
+      <View style={tw`min-w-0 flex-1`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+          <Text numberOfLines={2} style={tw`min-w-20 flex-1`}>
             {title}
           </Text>
           <Text variant="label" color={color ?? (isNegative(amount) ? 'red' : 'action')}>

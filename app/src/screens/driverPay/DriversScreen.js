@@ -1,3 +1,4 @@
+import { counted } from '#rules/counted';
 import { LIMITS } from '#rules/limits';
 import { formatMoney, isPositive } from '#rules/money';
 import Avatar from '../../components/common/Avatar';
@@ -13,8 +14,8 @@ import { useServerList } from '../../store/serverHooks';
 function describeStanding({ active, open_claims, escrow, carried, unpaid: { trip_count } }) {
   const facts = [
     !active && 'Removed',
-    open_claims > 0 && `${open_claims} ${open_claims === 1 ? 'claim' : 'claims'} to answer`,
-    trip_count > 0 && `${trip_count} ${trip_count === 1 ? 'trip' : 'trips'} waiting`,
+    open_claims > 0 && `${counted(open_claims, 'claim')} to answer`,
+    trip_count > 0 && `${counted(trip_count, 'trip')} waiting`,
     isPositive(escrow) && `${formatMoney(escrow)} in escrow`,
     isPositive(carried) && `${formatMoney(carried)} carried`,
   ];

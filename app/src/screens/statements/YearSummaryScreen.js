@@ -20,7 +20,7 @@ import { useNow } from '../../utils/useNow';
 export default function YearSummaryScreen({ navigation, route }) {
   const { id } = route.params;
   const thisYear = new Date(useNow()).getFullYear();
-  const [year, setYear] = useState(thisYear);
+  const [year, setYear] = useState(Number(route.params.year) || thisYear);
   const { data, error, refetch } = useServerData(`/members/${id}/year-summary`, {
     params: { year },
     topics: ['settlement'],
