@@ -50,6 +50,14 @@ test('a mistyped VIN warns, a changed form asks before leaving, and a double tap
   expect((await owner.get('/trucks')).items).toHaveLength(1);
 });
 
+test("a dispatcher's tap on an expiry opens its truck, to read", async ({ server, openApp }) => {
+  const { admin, dispatcher } = await smallFleet(server.url);
+  await admin.post('/trucks', { unit: '12', plate: 'P77', inspection_expiry: '2031-02-28' });
+  const page = await openApp(dispatcher, 'expirations');
+  await button(page, /Inspection/).click();
+  await expect(page.getByRole('dialog')).toContainText(/Unit 12.*P77.*Feb 28, 2031/);
+});
+
 test('profile dates and company numbers are saved', async ({ server, openApp }) => {
   const owner = await ownerOperator(server.url);
   const page = await openApp(owner, 'more');

@@ -13,13 +13,13 @@ const ICONS = {
   documents: 'file-document-outline',
 };
 
-/** Only an admin edits others' dates, so a dispatcher is taken to the list that shows them. */
+/** Only an admin edits others' dates, so a dispatcher reads the record over its list. */
 function screenOf({ source_table, source_id: id }, member) {
   if (source_table === 'documents') return ['DocumentViewer', { id }];
   if (id === member.id) return ['Profile'];
-  if (source_table === 'members') return isAdmin(member) ? ['MemberEditor', { id }] : ['Members'];
+  if (source_table === 'members') return isAdmin(member) ? ['MemberEditor', { id }] : ['Members', { id }];
   const kind = source_table === 'trucks' ? 'truck' : 'trailer';
-  return isAdmin(member) ? ['EquipmentEditor', { kind, id }] : ['Equipment', { kind }];
+  return isAdmin(member) ? ['EquipmentEditor', { kind, id }] : ['Equipment', { kind, id }];
 }
 
 export default function ExpirationRow({ expiration, today, isLast }) {

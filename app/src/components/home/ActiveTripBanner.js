@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatAppointment } from '#rules/stops';
-import { softShadow, tw } from '../../styles/theme';
+import { tw } from '../../styles/theme';
+import GreenBanner from '../banner/GreenBanner';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Pill from '../common/Pill';
@@ -10,9 +11,6 @@ import { ALERT_LOOKS, STATUS_LOOKS } from '../trips/tripLooks';
 import { outlookText, stopPosition } from '../trips/tripWords';
 import { useStopLinks } from '../trips/useStopLinks';
 import { useStopTaps } from '../trips/useStopTaps';
-
-// Darker than the banner, not lighter, so that white text over them keeps its contrast.
-const CIRCLES = ['-top-12 -right-8 h-40 w-40', 'top-16 right-24 h-16 w-16', '-bottom-10 -left-6 h-28 w-28'];
 
 function QuietButton({ title, icon, disabled, ...props }) {
   return (
@@ -30,10 +28,7 @@ export default function ActiveTripBanner({ trip, outlook, onOpen }) {
   const { tapButton, undoButton } = useStopTaps(trip, { onDelivered: () => onOpen(trip.id) });
   const { navigateButton, shareButton } = useStopLinks(trip, next.stop);
   return (
-    <View style={[tw`overflow-hidden rounded-2xl bg-action px-4 pt-4 pb-1`, softShadow]}>
-      {CIRCLES.map((place) => (
-        <View key={place} style={tw.style('absolute rounded-full bg-black/10', place)} />
-      ))}
+    <GreenBanner style={tw`gap-0 pb-1`}>
       <Touchable onPress={() => onOpen(trip.id)} style={tw`pb-4`}>
         <View style={tw`flex-row flex-wrap items-center gap-2 pb-2`}>
           <Text variant="strong" color="white" numberOfLines={1} style={tw`shrink grow`}>
@@ -65,6 +60,6 @@ export default function ActiveTripBanner({ trip, outlook, onOpen }) {
         <QuietButton {...(dock ? shareButton : navigateButton)} />
         {undoButton && <QuietButton {...undoButton} />}
       </View>
-    </View>
+    </GreenBanner>
   );
 }

@@ -35,7 +35,7 @@ function useStopButtons(trip, stop, isNext) {
     canRecord &&
       !isNext &&
       !stop.departed_at && { ...tap, icon: null, title: tapTitle, label: `${tapTitle}, stop ${stop.seq}` },
-    stop.arrived_at && isDockStop(stop) && { ...shareButton, title: 'Share' },
+    stop.arrived_at && isDockStop(stop) && shareButton,
     stop.arrived_at &&
       !trip.settlement_id && {
         title: 'Correct',

@@ -1,14 +1,10 @@
+import { counted } from '#rules/counted';
 import { formatCount } from '#rules/money';
 import Card from '../common/Card';
 import ValueLine from '../common/ValueLine';
 
 const detailOf = ({ pieces, broker_ref }) =>
-  [
-    pieces !== null && `${formatCount(pieces)} ${pieces === 1 ? 'piece' : 'pieces'}`,
-    broker_ref && `Broker ref ${broker_ref}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  [pieces !== null && counted(pieces, 'piece'), broker_ref && `Broker ref ${broker_ref}`].filter(Boolean).join(' · ');
 
 const pounds = (weight) => `${formatCount(weight)} lb`;
 

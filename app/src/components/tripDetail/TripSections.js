@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import TripChatButton from '../chat/TripChatButton';
-import TripDocuments from '../documents/TripDocuments';
 import TripItems from '../items/TripItems';
 import TripPlanCard from '../plan/TripPlanCard';
 import TripPayCard from '../tripPay/TripPayCard';
@@ -8,11 +7,10 @@ import TripDistancesCard from './TripDistancesCard';
 import TripLoadsCard from './TripLoadsCard';
 import TripMenu from './TripMenu';
 
-/** Everything on Trip Detail that lies under the stops. */
+/** Everything on Trip Detail that lies under the stops and documents. */
 function TripSections({ trip }) {
   return (
     <>
-      <TripDocuments trip={trip} />
       <TripChatButton trip={trip} />
       <TripPlanCard trip={trip} />
       <TripLoadsCard loads={trip.loads} />

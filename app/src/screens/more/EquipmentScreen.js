@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatDay } from '#rules/days';
 import { isAdmin } from '#rules/roles';
 import BlankSlate from '../../components/common/BlankSlate';
 import Button from '../../components/common/Button';
@@ -7,6 +8,8 @@ import Chips from '../../components/common/Chips';
 import List from '../../components/common/List';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
+import RecordSheet from '../../components/more/RecordSheet';
+import { useRecordSheet } from '../../components/more/useRecordSheet';
 import { useEquipment } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';
 
@@ -18,10 +21,19 @@ const KINDS = [
 const describe = ({ vin, plate, plate_state }) =>
   [[plate, plate_state].filter(Boolean).join(' · '), vin].filter(Boolean).join('\n');
 
+const factsOf = ({ vin, plate, plate_state, registration_expiry, inspection_expiry }, kind) => ({
+  VIN: vin,
+  Plate: plate,
+  State: plate_state,
+  'Registration expiry': registration_expiry && formatDay(registration_expiry),
+  ...(kind === 'truck' && { 'Inspection expiry': inspection_expiry && formatDay(inspection_expiry) }),
+});
+
 export default function EquipmentScreen({ route, navigation }) {
   const [kind, setKind] = useState(route.params?.kind === 'trailer' ? 'trailer' : 'truck');
   const units = useEquipment(`${kind}s`);
   const canEdit = isAdmin(useMember());
+  const { record, show, sheet } = useRecordSheet(units, route.params?.id);
   const icon = kind === 'truck' ? 'truck' : 'truck-trailer';
   const edit = (id) => navigation.navigate('EquipmentEditor', { kind, id });
 
@@ -45,12 +57,13 @@ export default function EquipmentScreen({ route, navigation }) {
               icon={icon}
               title={`Unit ${item.unit}`}
               detail={describe(item)}
-              onPress={canEdit ? () => edit(item.id) : undefined}
+              onPress={() => (canEdit ? edit : show)(item.id)}
               isLast
             />
           </Card>
         )}
       />
+      {record && <RecordSheet {...sheet} title={`Unit ${record.unit}`} facts={factsOf(record, kind)} />}
     </Screen>
   );
 }

@@ -1,3 +1,6 @@
+import { isOffice } from '#rules/roles';
+import { isFinal } from '#rules/settlementStatus';
+import Notice from '../../components/common/Notice';
 import PendingScreen from '../../components/common/PendingScreen';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
@@ -8,10 +11,14 @@ import SettlementBody from '../../components/settlements/detail/SettlementBody';
 import { useSettlementActions } from '../../components/settlements/detail/useSettlementActions';
 import PaymentSheet from '../../components/settlements/PaymentSheet';
 import { useRecord } from '../../store/recordHooks';
+import { useMember } from '../../store/sessionHooks';
+
+const OTHERS_WORK = 'Only an admin, or whoever drafted it, can change this settlement.';
 
 function LoadedSettlement({ settlement }) {
   const { number, status, driver_name, amount_due } = settlement;
   const { buttons, remove, pay, sheetProps } = useSettlementActions(settlement);
+  const isOthersWork = isOffice(useMember()) && !isFinal(settlement);
   const payDetail =
     status === 'draft' || status === 'issued'
       ? 'This approves it too. Nothing can be changed afterwards.'
@@ -21,7 +28,7 @@ function LoadedSettlement({ settlement }) {
       title={`Settlement ${number}`}
       subtitle={driver_name}
       action={remove && { icon: 'delete-outline', tone: 'red', label: 'Delete draft', onPress: remove }}
-      footer={buttons.length > 0 && <ButtonBar buttons={buttons} />}
+      footer={buttons.length > 0 ? <ButtonBar buttons={buttons} /> : isOthersWork && <Notice text={OTHERS_WORK} />}
     >
       <Scroller canRefresh>
         <SettlementBody settlement={settlement} />

@@ -4,6 +4,7 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
+import TripDocuments from '../../components/documents/TripDocuments';
 import DockClockCard from '../../components/tripDetail/DockClockCard';
 import NextActionBar from '../../components/tripDetail/NextActionBar';
 import TimelineStop from '../../components/tripDetail/TimelineStop';
@@ -24,6 +25,8 @@ function TripDetailScreen({ trip, navigation }) {
   const next = outlook?.next;
   // The stops and the main button answer a tap first, and what lies under them follows.
   const deferredTrip = useDeferredValue(trip, null);
+  // Once it is delivered, scanning the POD is all that is left to do, so the documents come first.
+  const isDelivered = trip.status === 'delivered';
 
   const goTo = (screen) => () => navigation.navigate(screen, { id: trip.id });
   const footer = trip.driver_id ? (
@@ -41,11 +44,13 @@ function TripDetailScreen({ trip, navigation }) {
       <Scroller canRefresh>
         <TripStatusCard trip={trip} outlook={outlook} />
         {outlook?.dock && <DockClockCard trip={trip} stop={next.stop} clock={outlook.dock} />}
+        {isDelivered && <TripDocuments trip={trip} />}
         <Card style={tw`gap-0`}>
           {trip.stops.map((stop) => (
             <TimelineStop key={stop.id} trip={trip} stop={stop} isNext={stop === next?.stop} />
           ))}
         </Card>
+        {deferredTrip && !isDelivered && <TripDocuments trip={deferredTrip} />}
         {deferredTrip && <TripSections trip={deferredTrip} />}
       </Scroller>
     </Screen>
