@@ -21,7 +21,7 @@ function Day({ day: { day, minutes, driving_minutes, parts }, zone }) {
     });
   return (
     <View style={tw`gap-1`}>
-      <View style={tw`flex-row justify-between gap-2`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
         <Text variant="label">{formatDay(day, 'EEE MMM d')}</Text>
         {driving_minutes > 0 && <Text variant="caption">{`${formatMinutes(driving_minutes)} driving`}</Text>}
       </View>

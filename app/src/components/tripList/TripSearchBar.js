@@ -11,7 +11,7 @@ export default function TripSearchBar({ value, onChange, onFilter }) {
         <TextInput
           role="searchbox"
           aria-label="Search trips"
-          placeholder="Reference, place or broker ref"
+          placeholder="Reference or place"
           placeholderTextColor={palette.hint}
           value={value}
           onChangeText={onChange}

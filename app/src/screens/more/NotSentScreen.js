@@ -8,6 +8,7 @@ import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import FileLink from '../../components/files/FileLink';
+import { fileKeysOf } from '../../services/files/fileTransfer';
 import { client } from '../../store/client';
 import { useOutbox } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
@@ -22,8 +23,7 @@ const DISCARD = {
 };
 
 function NotSentCard({ item }) {
-  const { storage_keys, attachment_key, receipt_key } = item.payload;
-  const fileKeys = storage_keys ?? [attachment_key, receipt_key].filter(Boolean);
+  const fileKeys = fileKeysOf(item);
   const [retry] = useAction(() => client.workspace.outbox.retry(item.id));
   const [discard] = useAction(async () => {
     if (!(await askToConfirm(DISCARD))) return;

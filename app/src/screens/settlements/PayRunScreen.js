@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { counted } from '#rules/counted';
 import { LIMITS } from '#rules/limits';
 import { periodSchema } from '#rules/schemas/settlementSchemas';
+import { compareNames } from '#rules/sorting';
 import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
 import List from '../../components/common/List';
@@ -24,8 +25,7 @@ import { useSchemaForm } from '../../utils/useSchemaForm';
 
 const HINT = 'Draft all makes a settlement for every driver with anything waiting. Running it twice changes nothing.';
 
-const names = new Intl.Collator('en', { numeric: true });
-const byName = (left, right) => names.compare(left.driver_name, right.driver_name);
+const byName = (left, right) => compareNames(left.driver_name, right.driver_name);
 
 /** Every settlement that ends in a period, by driver. All pages are fetched, so that the totals are whole. */
 function useSettlementsEndingIn(from, to, isValid) {
