@@ -1,13 +1,11 @@
 import { formatDay } from './days.js';
+import { DOCUMENT_LABELS } from './documents.js';
+import { DATED_FIELDS } from './expirations.js';
 import { planTrip } from './plan.js';
 import { isOpen } from './tracking.js';
 import { dayInZone, earlier, formatInZone, later } from './zones.js';
 
-const PAPERS = {
-  driver_id: { cdl_expiry: 'CDL', medical_expiry: 'Medical card' },
-  truck_id: { registration_expiry: 'Registration', inspection_expiry: 'Inspection' },
-  trailer_id: { registration_expiry: 'Registration' },
-};
+const PAPERS = { driver_id: DATED_FIELDS.driver, truck_id: DATED_FIELDS.truck, trailer_id: DATED_FIELDS.trailer };
 
 /** The truck and trailer of a driver's latest trip, where they are still in service. */
 export function usualEquipment(driverId, trips, units) {
@@ -34,8 +32,8 @@ function lapses(record, papers, deliveryDay, today) {
       kind: 'lapse',
       message:
         record[field] < today
-          ? `${paper} expired ${formatDay(record[field])}`
-          : `${paper} expires ${formatDay(record[field])}, before delivery`,
+          ? `${DOCUMENT_LABELS[paper]} expired ${formatDay(record[field])}`
+          : `${DOCUMENT_LABELS[paper]} expires ${formatDay(record[field])}, before delivery`,
     }));
 }
 

@@ -6,7 +6,7 @@ import { compareCodes } from './sorting.js';
 const AMBER_DAYS = 30;
 
 /** The dates kept on each kind of record, with the type of document that each belongs to. */
-const DATED_FIELDS = {
+export const DATED_FIELDS = {
   driver: { cdl_expiry: 'cdl', medical_expiry: 'medical' },
   truck: { registration_expiry: 'registration', inspection_expiry: 'inspection' },
   trailer: { registration_expiry: 'registration' },

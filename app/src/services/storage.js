@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
-let lastUpdate = Promise.resolve();
+const inTurn = pLimit(1);
 
 async function read(key) {
   return JSON.parse(await AsyncStorage.getItem(key)) ?? undefined;
@@ -12,17 +13,14 @@ const write = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
 export const storage = {
   read,
   write,
-  update(key, change) {
-    const update = lastUpdate.then(async () => {
+  update: (key, change) =>
+    inTurn(async () => {
       const value = change(await read(key));
       await write(key, value);
       return value;
-    });
-    lastUpdate = update.catch(() => {});
-    return update;
-  },
-  async removeUnder(prefix) {
-    await lastUpdate;
-    await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)));
-  },
+    }),
+  removeUnder: (prefix) =>
+    inTurn(async () =>
+      AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))),
+    ),
 };

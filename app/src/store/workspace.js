@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createAuthorizedApi } from '../services/authorizedApi';
 import { createLiveSocket } from '../services/liveSocket';
 import { createOutbox } from '../services/outbox';
@@ -14,7 +15,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
   const { collections, outboxKinds, frames } = features;
   const prefix = prefixOf(credentials.user_id);
   const refresher = createQueryRefresher(queries, clock);
-  let syncs = Promise.resolve();
+  const inTurn = pLimit(1);
   let resyncTimer;
   let isClosed = false;
 
@@ -110,7 +111,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     else stores.session.setState({ hasSynced: true });
   }
 
-  const sync = () => (syncs = syncs.then(fetchEverything));
+  const sync = () => inTurn(fetchEverything);
 
   const workspace = {
     api,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { flushToDisk } from '../../utils/flushToDisk.js';
 
 // A file is written once and never changed. Its thumbnail lies beside it.
 
@@ -8,12 +9,8 @@ export function pathOf(dataDir, storedAs, { thumbnail = false } = {}) {
   return path.join(dataDir, 'files', storedAs.slice(0, 2), thumbnail ? `${storedAs}.thumbnail` : storedAs);
 }
 
-async function flushFolder(folder) {
-  // Windows cannot open a folder for flushing.
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
-}
+// Windows cannot open a folder for flushing.
+const flushFolder = (folder) => process.platform === 'win32' || flushToDisk(folder);
 
 export const eraseFromDisk = (dataDir, storedAs) =>
   Promise.all([false, true].map((thumbnail) => rm(pathOf(dataDir, storedAs, { thumbnail }), { force: true })));

@@ -3,6 +3,7 @@ import { JOINED_DOCUMENT_BYTES } from '#rules/files';
 import { LIMITS } from '#rules/limits';
 import { deleteDiscardedFiles, discardUnusedFiles } from '../../models/fileModel.js';
 import { findRow, insertRow } from '../../models/rowModel.js';
+import { derivedId } from '../../utils/derivedId.js';
 import { ensure } from '../../utils/guards.js';
 import { runInWorker } from '../workers/runInWorker.js';
 import { eraseFromDisk, pathOf, writeToDisk } from './fileFolder.js';
@@ -35,8 +36,7 @@ export const storeUpload = (context, key, bytes) => storeOnce(context, key, () =
 /** The same pages always get the same key, so a repeated request finds the PDF that the first one made. */
 function joinedKey({ member, services }, files) {
   const names = [member.id, ...files.map((file) => file.stored_as)];
-  const digest = createHmac('sha256', services.secret).update(`pages ${names}`).digest('hex');
-  return digest.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  return derivedId(createHmac('sha256', services.secret).update(`pages ${names}`).digest('hex'));
 }
 
 /** The one file that holds all of `files`: itself if there is only one, else a new PDF. */

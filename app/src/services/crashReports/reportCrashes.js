@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { loadSentry } from './loadSentry';
 import { scrubEvent } from './scrubEvent';
 
@@ -15,7 +16,7 @@ const ONLY_SCRUBBED_CRASHES = {
 
 let sentry = null;
 let activeDsn = null;
-let lastChange = Promise.resolve();
+const inTurn = pLimit(1);
 
 async function apply(dsn, userId) {
   if (dsn !== activeDsn) {
@@ -28,7 +29,4 @@ async function apply(dsn, userId) {
 }
 
 /** Sends crashes to a Sentry project from now on, or with a null DSN to none. The SDK is loaded only for a DSN. */
-export function reportCrashes(dsn, userId) {
-  lastChange = lastChange.then(() => apply(dsn, userId)).catch(console.warn);
-  return lastChange;
-}
+export const reportCrashes = (dsn, userId) => inTurn(apply, dsn, userId).catch(console.warn);
