@@ -41,7 +41,7 @@ export default function ActiveTripBanner({ trip, outlook, onOpen }) {
           {stopPosition(trip, next.stop)}
         </Text>
         <View style={tw`flex-row items-center`}>
-          <Text variant="figure" color="white" numberOfLines={2} style={tw`flex-1`}>
+          <Text variant="figure" color="white" numberOfLines={2} style={tw`min-w-0 flex-1`}>
             {next.stop.address}
           </Text>
           <Icon name="chevron-right" size={28} color="white" />

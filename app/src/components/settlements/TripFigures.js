@@ -19,9 +19,9 @@ export default function TripFigures({ trip, isLeftOut, markOf, hasChevron }) {
   ];
   return (
     <View>
-      <View style={tw`flex-row gap-3`}>
-        <View style={tw`flex-1 flex-row items-center`}>
-          <Text variant="strong" numberOfLines={2} style={tw`shrink`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+        <View style={tw`max-w-full flex-row items-center`}>
+          <Text variant="strong" numberOfLines={2} style={tw`min-w-0 shrink`}>
             {trip.reference}
           </Text>
           {hasChevron && <Icon name="chevron-right" size={20} />}

@@ -12,8 +12,8 @@ import ValueLine from '../common/ValueLine';
 
 function NoCosts() {
   const navigation = useNavigation();
-  const action = { title: 'Enter them', onPress: () => navigation.navigate('Company') };
-  return <Notice text="Profit and the break-even rate need your mpg and fuel price." action={action} />;
+  const action = { title: 'Set up', onPress: () => navigation.navigate('Company') };
+  return <Notice text="To see profit and the break-even rate, add your mpg and fuel price." action={action} />;
 }
 
 function Cost({ amount, ...line }) {

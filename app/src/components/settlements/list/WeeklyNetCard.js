@@ -36,15 +36,17 @@ export default function WeeklyNetCard({ driverId }) {
   );
   return (
     <Card style={tw`gap-2 py-3`}>
-      <View style={tw`-mr-3 flex-row items-center`}>
-        <View aria-live="polite" style={tw`flex-1`}>
+      <View style={tw`-mr-3 flex-row flex-wrap items-center justify-end`}>
+        <View aria-live="polite" style={tw`max-w-full grow`}>
           <Text variant="caption">Net, week to {formatDay(week.period_end, 'MMM d')}</Text>
           <Text variant="figure" color={netColor(week.net)}>
             {formatMoney(week.net)}
           </Text>
         </View>
-        {step(-1, 'chevron-left', 'Earlier week')}
-        {step(1, 'chevron-right', 'Later week')}
+        <View style={tw`flex-row`}>
+          {step(-1, 'chevron-left', 'Earlier week')}
+          {step(1, 'chevron-right', 'Later week')}
+        </View>
       </View>
       <WeekBars weeks={weeks} chosenIndex={index} onChoose={setIndex} />
     </Card>
