@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import NotSentScreen from '../screens/more/NotSentScreen';
 import { useMember } from '../store/sessionHooks';
+import { navigatorProps } from './navigatorProps';
 import { INNER_SCREENS, TAB_SCREENS } from './screenTable';
 import TabBar from './TabBar';
 
@@ -10,7 +11,7 @@ const Stack = createNativeStackNavigator();
 
 function TabNavigation() {
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} {...navigatorProps}>
       {TAB_SCREENS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
@@ -22,7 +23,7 @@ function TabNavigation() {
 export default function MemberNavigation() {
   const member = useMember();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator {...navigatorProps}>
       <Stack.Screen name="Tabs" component={TabNavigation} />
       <Stack.Screen name="NotSent" component={NotSentScreen} />
       {INNER_SCREENS.filter(({ isFor }) => isFor?.(member) ?? true).map(({ name, component }) => (

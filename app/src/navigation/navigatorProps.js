@@ -1,0 +1,2 @@
+/** What every stack and the tabs share. Screens draw their own header. */
+export const navigatorProps = { screenOptions: { headerShown: false } };
