@@ -5,9 +5,10 @@ import globals from 'globals';
 
 const TESTS = ['**/tests/**', '**/*.test.js'];
 
-// Hermes, the phones' JavaScript engine, has none of these.
+// Hermes, the phones' JavaScript engine, lacks these or does them badly.
 const MISSING_ON_PHONES = [
   { property: 'toSorted' },
+  { property: 'localeCompare', message: 'It is very slow on Android. Use rules/sorting.js.' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },

@@ -52,7 +52,7 @@ test('a four-stop trip driven offline reaches the office with its own times and 
     await expect(text(phone, 'Waiting for connection')).toBeVisible();
   });
   await confirm(phone, 'Delivered');
-  await expect(text(phone, 'Offline. 9 saved here')).toBeVisible();
+  await expect(text(phone, 'Offline. 9 updates saved here')).toBeVisible();
   expect((await dispatcher.get(`/trips/${id}`)).status).toBe('planned');
 
   const office = await openApp(dispatcher, `trips/${id}`);

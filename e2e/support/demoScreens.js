@@ -29,7 +29,7 @@ export async function demoScreens({ admin, drivers }) {
     chat: 'Use door 14',
     [`chat/${(await first('/conversations')).id}`]: 'Seal 448201',
     documents: 'Company safety',
-    [`documents/${(await first('/documents')).id}`]: 'Share',
+    [`documents/${(await first('/documents')).id}`]: 'Replace',
     'edit-document': 'Expiry',
     expirations: 'Insurance',
     notifications: 'Notification',

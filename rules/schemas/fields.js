@@ -31,8 +31,13 @@ export const oneOf = (values, message = `Choose one of: ${values.join(', ')}.`) 
 
 export const day = z.iso.date('Choose a date (YYYY-MM-DD).').refine(inCenturyRange, 'Check the year.');
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Choose a date and time (ISO 8601 with an offset).', abort: true })
+const INSTANT_HINT = 'Choose a date and time (ISO 8601 with an offset).';
+
+export const instant = z
+  .string(INSTANT_HINT)
+  // ISO 8601 also allows 10:00-06:00 and -0700, which Zod does not.
+  .overwrite((time) => time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, error: INSTANT_HINT, abort: true }))
   .refine(inCenturyRange, { error: 'Check the year.', abort: true })
   .transform(toInstant);
 

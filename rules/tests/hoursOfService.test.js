@@ -24,16 +24,14 @@ const anyTrip = fc.record({
     fc.record({ until_break: halfHours(8), drive: halfHours(11), shift: halfHours(14), cycle: halfHours(70) }),
     { freq: 2 },
   ),
-  stops: fc
-    .array(anyStop, { minLength: 2, maxLength: 12 })
-    .map((stops) =>
-      stops.map((stop, id) => ({
-        ...stop,
-        id,
-        appt_from: addMinutes(START, stop.opens),
-        appt_to: addMinutes(START, stop.opens + HOUR),
-      })),
-    ),
+  stops: fc.array(anyStop, { minLength: 2, maxLength: 12 }).map((stops) =>
+    stops.map((stop, id) => ({
+      ...stop,
+      id,
+      appt_from: addMinutes(START, stop.opens),
+      appt_to: addMinutes(START, stop.opens + HOUR),
+    })),
+  ),
 });
 const anyCompany = fc.record({
   average_mph: fc.integer({ min: 20, max: 80 }),

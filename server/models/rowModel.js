@@ -1,6 +1,7 @@
 import pg from 'pg';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { pageOf, readCursor } from '../utils/paging.js';
+import { idAmong } from './idAmong.js';
 
 // What the tables of company records have in common: `company_id`, `id` and `version`.
 
@@ -42,7 +43,7 @@ export const findRow = (db, table, id, { lock = false } = {}) =>
     ${lock ? sql`FOR NO KEY UPDATE` : empty}`);
 
 export const findRows = (db, table, ids) =>
-  db.many(sql`SELECT * FROM ${identifier(table)} WHERE company_id = current_company() AND id = ANY (${ids})`);
+  db.many(sql`SELECT * FROM ${identifier(table)} WHERE company_id = current_company() AND ${idAmong(ids)}`);
 
 /** `AND` before each condition that applies. */
 export const andAll = (conditions) => join([empty, ...conditions.filter(Boolean)], ' AND ');

@@ -16,7 +16,7 @@ function Tab({ name, icon, useBadge = useNoBadge, isCurrent, onPress }) {
       aria-selected={isCurrent}
       label={badge ? `${name}, ${badge} unread` : name}
       onPress={onPress}
-      style={tw`min-h-15 min-w-12 grow items-center justify-center`}
+      style={tw`min-h-15 min-w-12 shrink grow items-center justify-center`}
     >
       <View>
         <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />

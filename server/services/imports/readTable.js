@@ -1,4 +1,4 @@
-import { isUtf8 } from 'node:buffer';
+import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -33,16 +33,9 @@ function splitText(text, delimiter, limit) {
   return table;
 }
 
-/** Only UTF-16 has a zero among its first bytes, and its place gives the byte order, with or without a mark. */
-function encodingOf(bytes) {
-  const zero = bytes.subarray(0, 200).indexOf(0);
-  if (zero >= 0) return zero % 2 === 0 ? 'utf16be' : 'utf16le';
-  return isUtf8(bytes) ? 'utf8' : 'windows-1252';
-}
-
 function readText(bytes) {
   const text = iconv
-    .decode(bytes, encodingOf(bytes))
+    .decode(bytes, chardet.detect(bytes))
     .replace(/\r\n?/g, '\n')
     .replace(/([,;\t|]) +"/g, '$1"');
   const start = text.slice(0, 100_000);

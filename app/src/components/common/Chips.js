@@ -16,7 +16,7 @@ export default function Chips({ options, value, onChange, label, isScrolling }) 
             aria-checked={isChosen}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={tw`min-h-12 min-w-12 justify-center`}
+            style={tw`min-h-12 min-w-12 max-w-full justify-center py-0.5`}
           >
             <View style={tw.style('rounded-full px-4 py-2', isChosen ? 'bg-action' : 'bg-grey-tint')}>
               <Text variant="small" color={isChosen ? 'white' : 'ink'}>

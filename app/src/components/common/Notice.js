@@ -14,7 +14,7 @@ export default function Notice({ text, tone = 'blue', icon = ICONS[tone] ?? 'inf
       style={[tw`flex-row items-center gap-2 rounded-lg bg-${tone}-tint px-3`, style]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <Text variant="small" color={tone} style={tw`flex-1 py-2.5`}>
+      <Text variant="small" color={tone} style={tw`min-w-0 flex-1 py-2.5`}>
         {text}
       </Text>
       {action && (

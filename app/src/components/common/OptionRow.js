@@ -33,7 +33,7 @@ export default function OptionRow({
     >
       {icon && <Icon name={icon} size={24} color={color} />}
       <View style={tw`flex-1`}>
-        <Text>{label}</Text>
+        <Text numberOfLines={3}>{label}</Text>
         {Boolean(detail) && <Text variant="caption">{detail}</Text>}
         {children}
       </View>

@@ -10,7 +10,7 @@ export default function ScreenHeader({ title, subtitle, action, hasBack, onBack 
     <View style={[readableColumn, tw.style('min-h-14 flex-row items-center pr-2', hasBack ? 'pl-1' : 'pl-4')]}>
       {hasBack && <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />}
       <View style={tw`flex-1 py-1`}>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -45,7 +45,7 @@ export default function Sheet({ visible, title, onClose, onClosed, footer, isScr
           style={[tw`w-full max-w-xl shrink self-center rounded-t-3xl bg-white`, { paddingBottom: bottom }]}
         >
           <View style={tw`flex-row items-center pt-3 pr-2 pl-4`}>
-            <Text variant="title" role="heading" style={tw`flex-1`}>
+            <Text variant="title" role="heading" numberOfLines={2} style={tw`flex-1`}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />

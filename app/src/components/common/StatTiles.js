@@ -14,11 +14,14 @@ export default function StatTiles({ tiles, isRaised }) {
           <Box
             key={label}
             onPress={onPress}
-            style={[tw`grow basis-2/5 gap-1 rounded-xl p-3`, isRaised ? [tw`bg-white`, softShadow] : tw`bg-page`]}
+            style={[
+              tw`min-w-[45%] max-w-full grow gap-1 rounded-xl p-3`,
+              isRaised ? [tw`bg-white`, softShadow] : tw`bg-page`,
+            ]}
           >
             <View style={tw`flex-row items-center gap-2`}>
               {icon && <IconDisc icon={icon} tone={tone} size={28} />}
-              <Text variant="caption" style={tw`flex-1`}>
+              <Text variant="caption" style={tw`shrink`}>
                 {label}
               </Text>
             </View>

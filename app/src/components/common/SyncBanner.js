@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { counted } from '#rules/counted';
 import { useIsOffline, useOutbox } from '../../store/sessionHooks';
 import { readableColumn, tw } from '../../styles/theme';
 import Notice from './Notice';
@@ -18,6 +19,8 @@ export default function SyncBanner() {
   }
   if (!isOffline) return null;
   const text =
-    waitingCount > 0 ? `Offline. ${waitingCount} saved here, to send later.` : 'Offline. Showing what is saved here.';
+    waitingCount > 0
+      ? `Offline. ${counted(waitingCount, 'update')} saved here, to send later.`
+      : 'Offline. Showing what is saved here.';
   return <Notice tone="amber" icon="cloud-off-outline" text={text} style={style} />;
 }

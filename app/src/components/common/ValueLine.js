@@ -6,14 +6,16 @@ import Text from './Text';
 export default function ValueLine({ label, detail, value, color, isTotal }) {
   const variant = isTotal ? 'strong' : 'small';
   return (
-    <View style={tw.style('flex-row items-start gap-4', isTotal && 'border-t border-line pt-3')}>
-      <View style={tw`flex-1`}>
-        <Text variant={variant}>{label}</Text>
-        {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+    <View style={isTotal && tw`border-t border-line pt-3`}>
+      <View style={tw`flex-row items-start gap-4`}>
+        <Text variant={variant} style={tw`flex-1`}>
+          {label}
+        </Text>
+        <Text variant={isTotal ? 'strong' : 'label'} color={color} style={tw`max-w-3/5 text-right`}>
+          {value}
+        </Text>
       </View>
-      <Text variant={isTotal ? 'strong' : 'label'} color={color} style={tw`max-w-3/5 text-right`}>
-        {value}
-      </Text>
+      {Boolean(detail) && <Text variant="caption">{detail}</Text>}
     </View>
   );
 }
