@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 
-// Autovacuum's own thresholds, and a freeze long before transaction ids could wrap around.
+// Autovacuum's own thresholds, a freeze long before transaction ids could wrap around, and a checkpoint that bounds
+// the write-ahead log, and with it the time that a start after a crash takes.
 const DUE_STATEMENTS = `
   SELECT 'VACUUM (PROCESS_TOAST false) ' || relid::regclass AS statement
   FROM pg_stat_all_tables JOIN pg_class ON oid = relid
@@ -8,22 +9,14 @@ const DUE_STATEMENTS = `
     OR (relfrozenxid <> 0 AND age(relfrozenxid) > current_setting('vacuum_freeze_table_age')::int)
   UNION ALL
   SELECT 'ANALYZE ' || relid::regclass FROM pg_stat_user_tables JOIN pg_class ON oid = relid
-  WHERE n_mod_since_analyze > 50 + 0.1 * reltuples`;
+  WHERE n_mod_since_analyze > 50 + 0.1 * reltuples
+  UNION ALL
+  SELECT 'CHECKPOINT' FROM pg_control_checkpoint() WHERE pg_current_wal_lsn() - redo_lsn > pg_size_bytes('32MB')`;
 
-const CHECKPOINT_LOG_BYTES = 32 * 1024 * 1024;
-
-/** One table at a time, so that requests get the connection in between. */
-export async function vacuumBusyTables(database) {
+/** The VACUUM, ANALYZE and CHECKPOINT statements that the embedded database is due, each for one table at most. */
+export async function listDueUpkeep(database) {
   await database.administer('SELECT pg_stat_force_next_flush()');
-  for (const { statement } of await database.administer(DUE_STATEMENTS)) await database.administer(statement);
-}
-
-/** Bounds the write-ahead log, and with it the time that a start after a crash takes. */
-export async function checkpointIfDue(database) {
-  const [{ is_due }] = await database.administer(
-    `SELECT pg_current_wal_lsn() - redo_lsn > ${CHECKPOINT_LOG_BYTES} AS is_due FROM pg_control_checkpoint()`,
-  );
-  if (is_due) await database.administer('CHECKPOINT');
+  return (await database.administer(DUE_STATEMENTS)).map(({ statement }) => statement);
 }
 
 /** For work that visits each company in turn. No request calls it. */
