@@ -18,6 +18,6 @@ export function useOwnLatestWeek(form, candidates, isNew) {
     const areAllLater =
       candidates.trips.length === 0 && candidates.not_offered.some(({ reason }) => reason === 'after_period');
     if (driver_id !== id || period_end !== lastWeek.period_end || !areAllLater) return;
-    for (const [name, defaultValue] of Object.entries(thisWeek)) form.resetField(name, { defaultValue });
+    form.reset({ ...form.getValues(), ...thisWeek });
   });
 }
