@@ -11,7 +11,7 @@ import { requestLog } from './middleware/requestLog.js';
 import { webApp } from './middleware/webApp.js';
 import { ROUTE_TABLE } from './routes/routeTable.js';
 
-function securityHeaders({ sentryDsn }) {
+function pageHeaders({ sentryDsn }) {
   const local = ["'self'", 'blob:', 'data:'];
   const directives = {
     connectSrc: [...local, ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
@@ -24,20 +24,23 @@ function securityHeaders({ sentryDsn }) {
   return helmet({ contentSecurityPolicy: { directives } });
 }
 
+/** The API serves no pages, so it does without their 700 bytes of headers on every reply to a phone. */
 function markApiReply(request, response, next) {
   // `fetch` adds no-cache to a request that has If-None-Match, and Express would then never answer 304.
   delete request.headers['cache-control'];
-  response.set({ [API_MARK_HEADER]: '1', 'Cache-Control': 'no-store' });
+  response.set({ [API_MARK_HEADER]: '1', 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
   next();
 }
 
 export function createApp(services) {
   const { settings, logger, database } = services;
   return express()
+    .disable('x-powered-by')
     .set('trust proxy', settings.trustedProxies)
-    .use(requestLog(logger), securityHeaders(settings), compression())
+    .use(requestLog(logger), compression())
     .use(cors({ origin: settings.allowedOrigins, exposedHeaders: ['ETag', API_MARK_HEADER] }))
     .get('/', (_request, response) => response.redirect('/app/'))
+    .use(['/app', '/api-docs'], pageHeaders(settings))
     .use('/app', webApp())
     .use('/api-docs', apiDocs(ROUTE_TABLE))
     .use(markApiReply)

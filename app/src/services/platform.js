@@ -8,9 +8,16 @@ import { vault } from './vault';
 
 /** Calls back when the app comes to the front or the network changes. Returns a function that stops it. */
 function onWake(callback) {
+  let network;
+  // Android reports every change of signal strength, which is no reason to reconnect.
+  function onNetworkState({ type, isInternetReachable }) {
+    const before = network;
+    network = `${type} ${isInternetReachable}`;
+    if (network !== before) callback();
+  }
   const subscriptions = [
     AppState.addEventListener('change', (state) => state === 'active' && callback()),
-    addNetworkStateListener(callback),
+    addNetworkStateListener(onNetworkState),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

@@ -5,7 +5,7 @@ async function fetchPage(api, path, after, known, cached) {
   const { status, data, headers } = await api.request({
     url: path,
     params: { working_set: true, limit: LIMITS.recordsPerPage, after },
-    headers: canReuse ? { 'if-none-match': known.etag, 'cache-control': 'max-age=0' } : {},
+    headers: canReuse ? { 'if-none-match': known.etag } : {},
   });
   if (status === 304) return { page: known, items: known.ids.map((id) => cached[id]) };
   return {

@@ -1,4 +1,5 @@
 import { BLANK_TRIP } from '#rules/tripEditing';
+import BelowTheFold from '../common/BelowTheFold';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import Field from '../forms/Field';
@@ -46,15 +47,13 @@ export default function TripForm({ trip, start, draft, onStartOver }) {
           />
           <CrewFields form={form} isDriverFixed={saved.status === 'delivered'} />
         </Card>
-        {!isLocked && (
-          <>
-            <StopList form={form} saved={saved} />
-            <MilesFields form={form} />
-            <PayFields form={form} />
-          </>
-        )}
-        <LoadList form={form} />
-        {!isLocked && <LivePlan form={form} />}
+        {!isLocked && <StopList form={form} saved={saved} />}
+        <BelowTheFold>
+          {!isLocked && <MilesFields form={form} />}
+          {!isLocked && <PayFields form={form} />}
+          <LoadList form={form} />
+          {!isLocked && <LivePlan form={form} />}
+        </BelowTheFold>
       </FormScreen>
     </TripPreview>
   );

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { isOffice } from '#rules/roles';
+import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
@@ -24,7 +25,7 @@ function TripDetailScreen({ trip, navigation }) {
   const outlook = useOutlooks(useNow())(trip);
   const next = outlook?.next;
   // The stops and the main button answer a tap first, and what lies under them follows.
-  const deferredTrip = useDeferredValue(trip, null);
+  const deferredTrip = useDeferredValue(trip);
   // Once it is delivered, scanning the POD is all that is left to do, so the documents come first.
   const isDelivered = trip.status === 'delivered';
 
@@ -51,7 +52,9 @@ function TripDetailScreen({ trip, navigation }) {
           ))}
         </Card>
         {deferredTrip && !isDelivered && <TripDocuments trip={deferredTrip} />}
-        {deferredTrip && <TripSections trip={deferredTrip} />}
+        <BelowTheFold>
+          <TripSections trip={deferredTrip} />
+        </BelowTheFold>
       </Scroller>
     </Screen>
   );
