@@ -1,3 +1,4 @@
+import { API_MARK_HEADER } from '#rules/protocol';
 import { ownerOperator, signIn, smallFleet } from '../server/tests/support/fleet.js';
 import { button, confirm, expect, field, test, text } from './support/fixtures.js';
 
@@ -73,4 +74,13 @@ test('profile dates and company numbers are saved', async ({ server, openApp }) 
     member: { medical_expiry: '2031-02-28' },
     company: { dot_number: '1234567', fuel_price: '3.499' },
   });
+});
+
+test('a screen that cannot be drawn says so, and the rest of the app goes on', async ({ server, openApp }) => {
+  const page = await openApp(await ownerOperator(server.url), 'more');
+  await page.route('**/balances*', (route) => route.fulfill({ headers: { [API_MARK_HEADER]: '1' }, json: {} }));
+  await button(page, 'My pay').click();
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
+import CrashGuard from './CrashGuard';
 
 function HiddenUnlessFocused({ children }) {
   return <View style={{ flex: 1, contentVisibility: useIsFocused() ? 'visible' : 'hidden' }}>{children}</View>;
@@ -9,5 +10,9 @@ function HiddenUnlessFocused({ children }) {
 // Under a transparent presentation the screen stays in place, and `content-visibility` hides it with its layout kept.
 export const navigatorProps = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: ({ children }) => <HiddenUnlessFocused>{children}</HiddenUnlessFocused>,
+  screenLayout: ({ children }) => (
+    <HiddenUnlessFocused>
+      <CrashGuard>{children}</CrashGuard>
+    </HiddenUnlessFocused>
+  ),
 };

@@ -30,3 +30,5 @@ async function apply(dsn, userId) {
 
 /** Sends crashes to a Sentry project from now on, or with a null DSN to none. The SDK is loaded only for a DSN. */
 export const reportCrashes = (dsn, userId) => inTurn(apply, dsn, userId).catch(console.warn);
+
+export const reportCaught = (error) => sentry?.captureException(error);

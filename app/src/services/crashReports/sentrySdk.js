@@ -1,1 +1,1 @@
-export { close, init, setUser } from '@sentry/react-native';
+export { captureException, close, init, setUser } from '@sentry/react-native';
