@@ -1,5 +1,7 @@
 // docs/phone-app.md explains the three settings that a company gives its own build.
-const { APP_ID = 'com.example.truckingmanagement', SERVER_URL = '', PASSKEY_DOMAIN } = process.env;
+const APP_ID = process.env.APP_ID ?? 'com.example.truckingmanagement';
+const SERVER_URL = process.env.SERVER_URL ?? '';
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
 
 // Libraries and Expo's template declare these, and the app uses none of them.
 // WRITE_EXTERNAL_STORAGE stays: before Android 10, the camera does not open without it.

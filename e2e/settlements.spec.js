@@ -201,7 +201,7 @@ test("a carrier's real week for one truck, entered through the screens, comes ou
   await addLine(page, 'Insurance', '23.95', 'Occupational accident');
   await button(page, 'Save draft').click();
   await expectTotals(page, { Gross: '$434.91', Deductions: '$164.93', Net: '$269.98' });
-  await expect(button(page, /473 mi × \$0\.76.*\$359\.48.*473 mi × \$0\.15.*\$70\.95/)).toBeVisible();
+  await expect(button(page, /\$359\.48 473 mi × \$0\.76.*\$70\.95 473 mi × \$0\.15/)).toBeVisible();
 
   await button(page, 'Mark paid').click();
   await button(page, 'Confirm payment').click();

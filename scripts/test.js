@@ -11,7 +11,7 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => `${folder}/${file}`);
 const nodeTest = (...folders) =>
-  `node --test --test-reporter=spec --test-concurrency=1 ${folders.flatMap(testsIn).join(' ')}`;
+  `node --test --test-reporter=spec --test-concurrency=2 ${folders.flatMap(testsIn).join(' ')}`;
 
 const cwd = path.join(ROOT, 'app');
 // Hermes ships no compiler for Linux on Arm.
