@@ -19,7 +19,7 @@ import {
 
 const notZero = (schema) => schema.refine((value) => value !== '0.00', 'Enter an amount other than zero.');
 
-export const positiveAmount = notZero(amount);
+const positiveAmount = notZero(amount);
 export const driverId = uuid('Choose a driver.');
 
 const moneyFields = { kind: oneOf(ENTERABLE_KINDS), amount: notZero(signedAmount), memo: optionalText(500) };

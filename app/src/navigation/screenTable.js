@@ -11,7 +11,7 @@ import { trackingScreens } from './trackingScreens';
  * Every screen for a member: `{ name, path, component }`, with `isFor(member)` if it is not for all. A tab also has
  * `tab: { icon, useBadge? }`, and tabs appear in this order.
  */
-export const SCREEN_TABLE = [
+const SCREEN_TABLE = [
   ...trackingScreens,
   ...planningScreens,
   ...settlementScreens,

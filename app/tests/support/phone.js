@@ -15,7 +15,7 @@ export async function tap(name, role = 'button') {
 }
 
 /** Starts the whole app on a fresh install, and signs in to the test server as a new user. */
-export async function installAndSignIn(email = `${crypto.randomUUID()}@example.com`) {
+async function installAndSignIn(email = `${crypto.randomUUID()}@example.com`) {
   render(<App />);
   await type('Company server', process.env.TEST_SERVER_URL);
   await type('E-mail address', email);
