@@ -15,7 +15,7 @@ import { ensure } from '../../utils/guards.js';
 import { slicesOf } from '../../utils/slicesOf.js';
 
 // Each slice is a transaction, and other requests get the database in between.
-const ITEMS_PER_SLICE = 1000;
+const ITEMS_PER_SLICE = 500;
 const ITEM_FIELDS = ['driver_id', 'kind', 'amount', 'date', 'memo'];
 
 /** Giving the unmatched rows to one driver assigns their cards as surely as naming each. */

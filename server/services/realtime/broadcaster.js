@@ -5,8 +5,10 @@ import { asRefusal } from '../../utils/asRefusal.js';
 import { frameMaker, sendFrames } from './frames.js';
 import { TOPICS } from './topics.js';
 
-// Loading a pay run's changes a slice at a time lets requests use the database in between.
 const CHANGES_PER_BATCH = 200;
+// A pay run's changes wait in a queue of their own and go a few at a time, so that a stop tap need not wait behind them.
+const BULK_FROM = 10;
+const BULK_PER_BATCH = 40;
 // A lone change goes out at once. Those that follow closely share their queries and writes.
 const GATHER_MS = 20;
 
@@ -19,11 +21,12 @@ async function loadRecords(db, changes) {
   return records;
 }
 
-/** Sends committed changes, in order, to the sockets of those who may see them. */
+/** Sends committed changes to the sockets of those who may see them. */
 export function createBroadcaster({ database, logger }) {
   // Company id → member id → the listeners on each of that member's devices.
   const audiences = new Map();
   const queue = [];
+  const bulkQueue = [];
   let draining = null;
   let accessChanges = 0;
 
@@ -48,8 +51,9 @@ export function createBroadcaster({ database, logger }) {
   }
 
   async function drain() {
-    while (queue.length > 0) {
-      for (const [companyId, changes] of groupBy(queue.splice(0, CHANGES_PER_BATCH), (change) => change.company_id)) {
+    while (queue.length + bulkQueue.length > 0) {
+      const batch = [...queue.splice(0, CHANGES_PER_BATCH), ...bulkQueue.splice(0, BULK_PER_BATCH)];
+      for (const [companyId, changes] of groupBy(batch, (change) => change.company_id)) {
         const audience = audiences.get(companyId);
         if (!audience) continue;
         await deliver(companyId, changes, audience).catch((error) => {
@@ -79,11 +83,11 @@ export function createBroadcaster({ database, logger }) {
     /** The `access` topic names a member or session whose rights changed. Their sockets close at once. */
     onChanges(changes) {
       for (const change of changes) {
-        if (change.topic !== 'access') queue.push(change);
+        if (change.topic !== 'access') (changes.length < BULK_FROM ? queue : bulkQueue).push(change);
         else
           recheckAccess(everyListener().filter(({ member, sessionId }) => [member.id, sessionId].includes(change.id)));
       }
-      if (queue.length > 0) draining ??= drain();
+      if (queue.length + bulkQueue.length > 0) draining ??= drain();
     },
 
     onGap: () => recheckAccess(everyListener()),
