@@ -23,7 +23,10 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : [],
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,

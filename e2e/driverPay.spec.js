@@ -86,7 +86,7 @@ test('a capped escrow deposit builds a balance whose movements can be read', asy
   await field(page, 'First date').fill('2026-10-26');
   await field(page, 'Stop at a total of (optional)').fill('500');
   await button(page, 'Save').click();
-  await expect(text(page, 'Weekly · next Oct 26 · $0.00 of $500.00')).toBeVisible();
+  await expect(text(page, 'Weekly · next to settle Oct 26 · $0.00 of $500.00')).toBeVisible();
 
   await advance(admin, await draftFor(admin, driver), 'issue', 'approve');
   await button(page, /next Nov 9 · \$400\.00 of \$500\.00/).click();

@@ -39,11 +39,13 @@ export function dueInstallments(rule, until) {
   return { installments, rule: after };
 }
 
-/** "Weekly · next Nov 9 · $400.00 of $500.00". */
+/** "Weekly · next to settle Nov 9 · $400.00 of $500.00". */
 export function describeRecurring(rule) {
   const next = nextInstallment(rule);
   const progress = rule.cap ? [`${formatMoney(rule.yielded_total)} of ${formatMoney(rule.cap)}`] : [];
-  return [FREQUENCY_LABELS[rule.every], next ? `next ${formatDay(next.date, 'MMM d')}` : 'ended', ...progress].join(
-    ' · ',
-  );
+  return [
+    FREQUENCY_LABELS[rule.every],
+    next ? `next to settle ${formatDay(next.date, 'MMM d')}` : 'ended',
+    ...progress,
+  ].join(' · ');
 }

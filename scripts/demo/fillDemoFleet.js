@@ -73,6 +73,7 @@ async function settleWeek({ admin, drivers }, settlements, period, isLatest) {
 
 async function putTrucksOnTheRoad({ dispatcher, drivers }) {
   const hoursFromNow = (hours) => addMinutes(`${new Date().toISOString().slice(0, 13)}:00:00.000Z`, hours * 60);
+  for (const driver of drivers.slice(0, 2)) await deliverLeg(dispatcher, driver, morningOf(shiftDay(today, -2)));
   const rolling = await bookLeg(dispatcher, drivers[0], hoursFromNow(-4));
   await workStop(drivers[0], rolling.stops[0], 50);
   const detained = await bookLeg(dispatcher, drivers[1], hoursFromNow(-3));
