@@ -89,7 +89,7 @@ test('a capped escrow deposit builds a balance whose movements can be read', asy
   await expect(text(page, 'Weekly · next to settle Oct 26 · $0.00 of $500.00')).toBeVisible();
 
   await advance(admin, await draftFor(admin, driver), 'issue', 'approve');
-  await button(page, /next Nov 9 · \$400\.00 of \$500\.00/).click();
+  await button(page, /next to settle Nov 9 · \$400\.00 of \$500\.00/).click();
   await field(page, 'Stop at a total of (optional)').fill('400');
   await button(page, 'Save').click();
   await expect(text(page, 'Weekly · ended · $400.00 of $400.00')).toBeVisible();
