@@ -8,6 +8,7 @@ import { fillDemoFleet } from './demo/fillDemoFleet.js';
 
 const PHONE = { width: 390, height: 844 };
 const GAP = 24;
+const SETTLE_MS = 2000;
 
 const server = await startTestServer();
 const browser = await chromium.launch({ executablePath: chromiumPath() });
@@ -18,6 +19,8 @@ async function shoot([person, path]) {
   const storageState = signedInState(server.url, person);
   const page = await browser.newPage({ viewport: PHONE, timezoneId: 'America/Chicago', storageState });
   await page.goto(`${server.url}/app/${path}`, { waitUntil: 'networkidle' });
+  await page.getByText('$').first().waitFor();
+  await page.waitForTimeout(SETTLE_MS);
   return page.screenshot();
 }
 

@@ -1,10 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Draws the lower part of a long screen just after the upper part is shown. */
 export default function BelowTheFold({ children }) {
   const [isDue, setIsDue] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setIsDue(true)));
+    const frame = requestAnimationFrame(() => setIsDue(true));
     return () => cancelAnimationFrame(frame);
   }, []);
   return isDue && children;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useDeferredValue } from 'react';
+import { useContext, useEffect, useReducer } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, tw } from '../../styles/theme';
@@ -15,8 +15,10 @@ export default function Screen({ header, footer, children, ...headerProps }) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const sides = { paddingLeft: left, paddingRight: right };
   const paddingBottom = isTab ? 0 : bottom;
-  // The frame answers the tap that opened the screen, and the body follows without blocking the next one.
-  const hasBody = useDeferredValue(true, false);
+  // The frame answers the tap that opened the screen, and the body follows. Not as a deferred value: every live update
+  // would start that drawing over.
+  const [hasBody, showBody] = useReducer(() => true, false);
+  useEffect(showBody, [showBody]);
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
       <View style={[tw`border-b border-line bg-white`, sides, { paddingTop: top }]}>
