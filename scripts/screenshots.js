@@ -19,7 +19,7 @@ async function shoot([person, path]) {
   const storageState = signedInState(server.url, person);
   const page = await browser.newPage({ viewport: PHONE, timezoneId: 'America/Chicago', storageState });
   await page.goto(`${server.url}/app/${path}`, { waitUntil: 'networkidle' });
-  await page.getByText('$').first().waitFor();
+  await page.getByText('$').filter({ visible: true }).first().waitFor();
   await page.waitForTimeout(SETTLE_MS);
   return page.screenshot();
 }
