@@ -33,12 +33,12 @@ function readZip(line) {
   };
 }
 
-// Military post has no state, and the Marshall Islands have no road to them.
+// Military post has no state, and the Marshall Islands and Wake Island have no road to them.
 const zips = (await readFile(SOURCE, 'utf8'))
   .trim()
   .split('\n')
   .map(readZip)
-  .filter(({ state }) => state && state !== 'MH');
+  .filter(({ state, town }) => state && state !== 'MH' && town !== 'Wake Island');
 
 const states = groupBy(zips, ({ state }) => state);
 const mainZones = new Map([...states].map(([state, own]) => [state, commonest(own.map((zip) => zip.lookedUpZone))]));

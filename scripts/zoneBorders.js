@@ -7,15 +7,19 @@ const names = (list) => list.split(/,\s+/);
 /**
  * The states with a second time zone. A lookup by coordinates errs by many miles at a border, and borders mostly follow
  * county lines, so the counties in the second `zone` are listed. The lookup decides only inside `split` counties,
- * and not for the `towns` that are in the second zone or the `mainTowns` that are not. The borders are those of 49 CFR 71.
+ * and not for the `towns` that are in the second zone or the `mainTowns` that are not.
+ * A town that keeps its neighbour's time by custom has that time, since its appointments are made in it.
  */
 export const ZONE_BORDERS = {
   AK: { zone: 'America/Adak', towns: ['Adak', 'Atka'] },
+  AL: { zone: EASTERN, towns: names('Lanett, Phenix City, Smiths Station, Valley') },
   AZ: {
     zone: MOUNTAIN,
     split: ['Apache', 'Coconino', 'Navajo'],
-    // The Navajo Nation changes its clocks, and the Hopi villages inside it do not.
-    mainTowns: names('Hotevilla, Keams Canyon, Kykotsmovi Village, Polacca, Second Mesa'),
+    // The Navajo Nation changes its clocks. The Hopi villages inside it, and the towns at its edge, do not.
+    towns: ['Indian Wells'],
+    mainTowns: names(`Hotevilla, Keams Canyon, Kykotsmovi Village, Polacca, Second Mesa,
+      Chambers, Fredonia, Marble Canyon, Petrified Forest Natl Pk, Sanders`),
   },
   FL: {
     zone: CENTRAL,
@@ -26,7 +30,8 @@ export const ZONE_BORDERS = {
     zone: PACIFIC,
     counties: names('Benewah, Bonner, Boundary, Clearwater, Kootenai, Latah, Lewis, Nez Perce, Shoshone'),
     split: ['Idaho'],
-    towns: ['White Bird'],
+    towns: ['Lucile', 'White Bird'],
+    mainTowns: ['Warren'],
   },
   IN: {
     zone: CENTRAL,
@@ -55,7 +60,8 @@ export const ZONE_BORDERS = {
     split: ['Cherry'],
     towns: ['Kilgore', 'Nenzel'],
   },
-  NV: { zone: MOUNTAIN, towns: ['West Wendover'] },
+  NV: { zone: MOUNTAIN, towns: ['Jackpot', 'West Wendover'] },
+  OK: { zone: MOUNTAIN, towns: ['Kenton'] },
   OR: { zone: MOUNTAIN, counties: ['Malheur'] },
   SD: {
     zone: MOUNTAIN,

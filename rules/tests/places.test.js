@@ -48,14 +48,17 @@ test('nothing is guessed for an unknown, foreign or ambiguous place', () => {
 
 test('towns near a zone border keep their own time', () => {
   const zones = {
-    New_York: ['Chattanooga, TN', 'Indianapolis, IN', 'Louisville, KY'],
-    Chicago: ['Gary, IN', 'Pensacola, FL', 'Williston, ND', 'Columbia, KY', 'Laredo, TX', 'Wewahitchka, FL'],
-    Denver: ['El Paso, TX', 'Ontario, OR', 'Window Rock, AZ', 'Goodland, KS'],
-    Phoenix: ['Yuma, AZ', 'Flagstaff, AZ', 'Keams Canyon, AZ'],
-    Los_Angeles: ['Needles, CA', 'Blaine, WA', "Coeur d'Alene, ID"],
+    New_York: `Chattanooga TN, Graysville TN, Indianapolis IN, Louisville KY, Magnolia KY, Mount Sherman KY,
+      Phenix City AL, Lanett AL, Valley AL, Smiths Station AL, Port St Joe FL`,
+    Chicago: `Gary IN, Pensacola FL, Wewahitchka FL, Williston ND, Cartwright ND, Flasher ND, Columbia KY, Laredo TX,
+      Fort Pierre SD, Valentine NE, Salem AL`,
+    Denver: `El Paso TX, Ontario OR, Goodland KS, Window Rock AZ, Indian Wells AZ, Warren ID, Jackpot NV, Kenton OK`,
+    Phoenix: `Yuma AZ, Flagstaff AZ, Keams Canyon AZ, Fredonia AZ, Marble Canyon AZ, Gray Mountain AZ, Sanders AZ,
+      Chambers AZ`,
+    Los_Angeles: `Needles CA, Blaine WA, Coeur d'Alene ID, Lucile ID`,
   };
   for (const [zone, towns] of Object.entries(zones)) {
-    for (const town of towns) assert.equal(gazetteer.resolve(town).time_zone, `America/${zone}`, town);
+    for (const town of towns.split(',')) assert.equal(gazetteer.resolve(town).time_zone, `America/${zone}`, town);
   }
 });
 
