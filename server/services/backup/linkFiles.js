@@ -17,9 +17,9 @@ export async function listFiles(folder) {
 
 /** Gives each stored file a second name under `target`. Files are written once, so a name that is taken is right. */
 export async function linkFiles(source, target) {
-  await mkdir(target, { recursive: true });
+  await mkdir(target, { recursive: true, mode: 0o700 });
   await pLimit(8).map(await listFiles(source), async (name) => {
-    await mkdir(path.dirname(path.join(target, name)), { recursive: true });
+    await mkdir(path.dirname(path.join(target, name)), { recursive: true, mode: 0o700 });
     await link(path.join(source, name), path.join(target, name)).catch(ignoring('ENOENT', 'EEXIST'));
   });
 }

@@ -1,37 +1,31 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
-import * as tar from 'tar';
 import { analyseTable, describeTables, withGuardsLifted, writeTable } from '../../models/backupModel.js';
 import { flushToDisk, flushTreeToDisk } from '../../utils/flushToDisk.js';
-import { lockSchema, migrate, refuseNewerFormat, storedFormat } from '../database/migrate.js';
+import { lockSchema, migrate, storedFormat } from '../database/migrate.js';
 import { openEngine } from '../database/openEngine.js';
 import { runTransaction } from '../database/transaction.js';
-import { BACKUP_FORMAT, manifestPath, tablePath, withScratchFolder } from './backupLayout.js';
+import { tablePath, withScratchFolder } from './backupLayout.js';
 import { linkFiles } from './linkFiles.js';
+import { unpackBackup } from './unpackBackup.js';
 
 const CHARACTERS_PER_INSERT = 1_000_000;
 
-/** gzip's checksum catches a backup that was cut short or damaged. */
-async function unpack(file, folder) {
-  const filter = (_name, { type }) => type === 'File' || type === 'Directory';
-  try {
-    const entries = tar.extract({ cwd: folder, strict: true, preserveOwner: false, filter });
-    await pipeline(createReadStream(file), createGunzip(), entries);
-    return JSON.parse(await readFile(manifestPath(folder)));
-  } catch (cause) {
-    throw new Error(`${file} could not be unpacked as a backup. Nothing was restored.`, { cause });
-  }
+/** Replacing another server's secret would sign its users out, and mix two servers' files. */
+async function refuseForeignFolder(dataDir, folder) {
+  if (!existsSync(path.join(dataDir, 'secret'))) return;
+  const [present, saved] = await Promise.all([dataDir, folder].map((each) => readFile(path.join(each, 'secret'))));
+  if (!present.equals(saved)) throw new Error(`${dataDir} belongs to another server. Restore into a new DATA_DIR.`);
 }
 
-async function loadTable(db, table, file) {
+async function loadTable(db, table, file, signal) {
   let rows = 0;
   let batch = [];
   let characters = 0;
   for await (const line of createInterface({ input: createReadStream(file) })) {
+    signal.throwIfAborted();
     rows += 1;
     batch.push(line);
     characters += line.length;
@@ -45,7 +39,7 @@ async function loadTable(db, table, file) {
 }
 
 /** The schema is built as it was at the time of the backup. The server's next start brings it up to date. */
-async function loadDatabase(db, manifest, folder) {
+async function loadDatabase(db, manifest, folder, signal) {
   await lockSchema(db);
   if ((await storedFormat(db)) > 0) {
     throw new Error('The database is in use already. Restore into a new DATA_DIR, or a new DATABASE_URL.');
@@ -55,7 +49,7 @@ async function loadDatabase(db, manifest, folder) {
     for (const table of await describeTables(db)) {
       const saved = manifest.tables.find(({ name }) => name === table.name);
       const hasSameColumns = saved?.columns.join() === table.columns.map(({ name }) => name).join();
-      if (!hasSameColumns || (await loadTable(db, table, tablePath(folder, table))) !== saved.rows) {
+      if (!hasSameColumns || (await loadTable(db, table, tablePath(folder, table), signal)) !== saved.rows) {
         throw new Error(`The backup's ${table.name} table is not as expected. Nothing was restored.`);
       }
     }
@@ -71,16 +65,16 @@ async function loadFiles(folder, dataDir) {
 }
 
 /** Fills an empty database of either kind, in one transaction that commits once the files are in place. */
-export async function restoreBackup(settings, logger, file) {
+export async function restoreBackup(settings, logger, file, signal) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   return withScratchFolder(settings.dataDir, async (folder) => {
-    const manifest = await unpack(file, folder);
-    if (manifest.backup_format > BACKUP_FORMAT) throw new Error('The backup is from a newer release. Upgrade.');
-    await refuseNewerFormat('backup', manifest.database_format);
+    const manifest = await unpackBackup(file, folder, signal);
+    await refuseForeignFolder(settings.dataDir, folder);
 
     const engine = await openEngine(settings, logger);
     await runTransaction(engine, 'BEGIN', async (db) => {
-      await loadDatabase(db, manifest, folder);
+      await loadDatabase(db, manifest, folder, signal);
+      signal.throwIfAborted();
       await loadFiles(folder, settings.dataDir);
     }).finally(engine.close);
     return manifest;
