@@ -1,21 +1,13 @@
+import { plainLetters } from './plainLetters.js';
 import { pickupDay } from './stops.js';
 
 const LONGEST_WORD = 24;
 const MOST_QUERY_WORDS = 12;
 const SPOKEN_DIGITS = 4;
 
-// Letters whose accent Unicode does not treat as a separate mark.
-const PLAIN_LETTERS = { ł: 'l', đ: 'd', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
-
-/** Lower case, without accents or punctuation, and letters apart from digits: "L-1001" and "l1001" are alike. */
-function wordsOf(text) {
-  const plain = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[łđøıßæœς]/g, (letter) => PLAIN_LETTERS[letter]);
-  return (plain.match(/\p{L}+|\p{N}+/gu) ?? []).map((word) => [...word].slice(0, LONGEST_WORD).join(''));
-}
+/** Plain letters, apart from digits: "L-1001" and "l1001" are alike. */
+const wordsOf = (text) =>
+  (plainLetters(text).match(/\p{L}+|\p{N}+/gu) ?? []).map((word) => [...word].slice(0, LONGEST_WORD).join(''));
 
 /** A trip matches a search when each of these begins one of its terms. */
 export const queryWords = (query) => [...new Set(wordsOf(query ?? ''))].slice(0, MOST_QUERY_WORDS);

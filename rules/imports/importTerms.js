@@ -8,6 +8,7 @@ export const COLUMN_LABELS = {
   amount: 'Amount billed',
   fees: 'Fees on top of the amount',
   credit: 'Credits',
+  direction: 'Debit or credit mark',
   card: 'Card or tag',
   driver: 'Driver name',
   last_name: 'Driver last name',

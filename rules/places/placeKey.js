@@ -1,3 +1,5 @@
+import { plainLetters } from '../plainLetters.js';
+
 const ABBREVIATIONS = new Map(
   Object.entries({
     st: 'saint',
@@ -12,12 +14,7 @@ const ABBREVIATIONS = new Map(
 );
 
 /** Lower-case words without accents or punctuation. */
-export const wordsOf = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
-    .match(/[a-z0-9]+/g) ?? [];
+export const wordsOf = (text) => plainLetters(text).match(/[a-z0-9]+/g) ?? [];
 
 /**
  * What all spellings of a name share: "St. Louis" and "Saint Louis", "De Kalb" and "DeKalb".

@@ -8,6 +8,7 @@ import writeExcelFile from 'write-excel-file/node';
 import { chargeStamp } from '#rules/imports/importChoices';
 import { sumMoney } from '#rules/money';
 import { abandonBatch, insertBatchItems, openBatch } from '../models/importBatchModel.js';
+import { readCharges } from '../services/imports/readCharges.js';
 import { deliveredTrip, hire, ownerOperator } from './support/fleet.js';
 import { WEEK } from './support/payroll.js';
 import { cellsOf, COMDATA, EFS, EZPASS, importForm, longFuelFile } from './support/providerFiles.js';
@@ -198,6 +199,38 @@ test('credits stay credits, and every row that is not charged says why', async (
       'skipped: A total row.',
     ],
   );
+});
+
+const read = (...lines) => readCharges({ bytes: Buffer.from(csv(...lines)), answers: {}, remembered: {} });
+
+/** What each of some rows comes to, under these columns and a date and card. */
+async function outcomes(header, ...rows) {
+  const { charges } = await read(`Date,Card,${header}`, ...rows.map((row) => `2026-11-13,7,${row}`));
+  return charges.map(({ state, kind, amount }) => state ?? `${kind} ${amount}`);
+}
+
+test('a row marked as a credit is never charged, whatever sign the charges have', async () => {
+  const expected = ['fuel -100.00', 'fuel 6.00', 'fuel 7.00'];
+  assert.deepEqual(await outcomes('Amount', '-100', '6.00 CR', '7CR'), expected);
+  assert.deepEqual(await outcomes('Amount', '100 DR', '6.00 CR', '-7 CR'), expected);
+  assert.deepEqual(await outcomes('Amount,DR/CR', '100,DR', '6,CR', '7,Credit'), expected);
+  assert.deepEqual(
+    await outcomes('Amount,Type,Status', '100,Debit,', '6,Credit,', '7,Debit,Reversed', '8,Debit,Failed'),
+    ['fuel -100.00', 'invalid', 'invalid', 'skipped'],
+  );
+});
+
+test('look-alike words and numbers are not misread, and a column of fees that is left out is named', async () => {
+  assert.deepEqual(
+    await outcomes('Item,Amount', 'DEF top-up,1 054.02', "Diesel cash price,1'054", 'ULSD,12 34', "ULSD,5'00"),
+    ['fuel -1054.02', 'fuel -1054.00', 'invalid', 'invalid'],
+  );
+  const { charges, notices } = await read('Date,Amount,Fee,Service Fee', '13NOV2026,5,1,2', 'Nov 3rd 2026,5,1,2');
+  assert.deepEqual(
+    charges.map(({ date }) => date),
+    ['2026-11-13', '2026-11-03'],
+  );
+  assert.deepEqual(notices, [{ message: '"Fee" was added as fees, and "Service Fee" was not.' }]);
 });
 
 test("tolls called payments are charges, and an unnamed top-up is no one's credit", async () => {

@@ -2,7 +2,8 @@ import Big from 'big.js';
 import { textOf } from './identifiers.js';
 
 const BLANK = /^\$?\s*[-–—]*$/;
-const MONEY = /^(\()?([-+]?)(\()?(\d[\d.,']*|[.,]\d+)(E[-+]?\d\d?)?\)?(-|CR)?$/;
+const MONEY = /^(\()?([-+]?)(\()?(\d[\d.,]*|[.,]\d+)(E[-+]?\d\d?)?\)?(-|CR|DR)?$/;
+const SPACED_THOUSANDS = /(?<![\d.,])\d{1,3}([ '’]\d{3})+(?!\d)/;
 const FOREIGN = /[€£¥₱]|(?<![A-Z])(CAD|CDN|CAN|MXN|MXP|EUR|GBP|AUD)(?![A-Z])|\b(C|CA|MX|A)\$/i;
 const WRITTEN_WITH = {
   point: /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/,
@@ -12,15 +13,16 @@ const WRITTEN_WITH = {
 export const foreignCurrencyIn = (text) => FOREIGN.exec(text)?.[0];
 
 function partsOf(text) {
-  const bare = text
+  const joined = text.replace(SPACED_THOUSANDS, (digits) => digits.replace(/\D/g, ''));
+  if (/\d +\d/.test(joined)) return null;
+  const bare = joined
     .toUpperCase()
     .replace(/USD|US\$|[$\s]/g, '')
     .replace(/[−–]/, '-');
-  const [, bracket, sign, innerBracket, written, exponent = '', suffix] = MONEY.exec(bare) ?? [];
-  if (!written || bare.includes('(') !== bare.includes(')')) return null;
-  const digits = written.replaceAll("'", '');
+  const [, bracket, sign, innerBracket, digits, exponent = '', suffix] = MONEY.exec(bare) ?? [];
+  if (!digits || bare.includes('(') !== bare.includes(')')) return null;
   const marks = Object.keys(WRITTEN_WITH).filter((mark) => WRITTEN_WITH[mark].test(digits));
-  return { digits, exponent, marks, isNegative: Boolean(bracket || innerBracket || suffix) || sign === '-' };
+  return { digits, exponent, marks, isNegative: Boolean(bracket || innerBracket) || [sign, suffix].includes('-') };
 }
 
 /** The decimal mark that a file's amounts show, and the first amount, such as 1,054, that depends on it. */

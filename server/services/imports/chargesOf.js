@@ -87,7 +87,7 @@ export function chargesOf(rows, usualKind) {
     if (billed.lt(ZERO) && isPayment(row)) return setAside('skipped', 'A payment or top-up.');
     // With a credit's sign, a void takes back a row that was charged.
     if (billed.gt(ZERO) && CANCELLED_TYPE.test(row.text.description)) return setAside('skipped', 'Cancelled.');
-    if (billed.gt(ZERO) && MONEY_BACK.test(wordsOf(row)))
+    if (billed.gt(ZERO) && [wordsOf(row), row.text.status].some((words) => MONEY_BACK.test(words)))
       return setAside('invalid', 'Called a refund, but signed like the charges. Enter it by hand.');
     const parts = partsOf(row, billed, usualKind);
     if (!parts) return setAside('invalid', 'The cash advance is more than the amount billed.');

@@ -11,6 +11,7 @@ const NAMES = {
     toll|fare|fuel amount|fuel cost|total fuel cost`,
   fees: 'fees, fee, transaction fee, transaction fees, tran fee, fee amount, service fee',
   credit: 'credit, credits, credit amount',
+  direction: 'dr cr, cr dr, d c, debit credit, credit debit, debit or credit, debit credit indicator',
   card: `card number, card, comchek card number, fuel card, fuel card number, card id, card last 4, tag plate number,
     tag plate, tag number, tag id, tag, transponder number, transponder id, transponder, transponder plate,
     transponder license plate, device id, device number, license plate, plate number, plate`,

@@ -21,6 +21,8 @@ const dayWords = (text) =>
   text
     .replace(TIME, '')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '')
+    .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
+    .replace(/(\d)([a-z]{3})(\d)/i, '$1 $2 $3')
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s/.,-]+/g, ' ')
     .trim();

@@ -1,3 +1,5 @@
+import { plainLetters } from '#rules/plainLetters';
+
 const SECOND_MS = 1000;
 const MOST_CHARACTERS = 200;
 const PLAIN = /^[ -~]*$/;
@@ -34,16 +36,9 @@ export function identifierOf(cell) {
     .replace(/^0+/, '');
 }
 
-// Letters whose marks Unicode does not treat as accents.
-const BARE_LETTERS = { ł: 'l', đ: 'd', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
-
 /** A name in any order, case or accents, without the driver number that card providers append. */
 export const nameKey = (name) =>
-  name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[łđøıßæœ]/g, (letter) => BARE_LETTERS[letter])
+  plainLetters(name)
     .match(/\p{L}+/gu)
     ?.sort()
     .join(' ') ?? '';

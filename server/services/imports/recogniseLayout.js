@@ -48,6 +48,16 @@ function findColumns(columns, answers, questions) {
   return at;
 }
 
+/** Only one column of fees is added to the amount. */
+function feeNotices(columns, at) {
+  const isOtherFee = ({ name }, index) =>
+    COLUMN_NAMES.fees.flat().includes(headerKey(name)) && !Object.values(at).includes(index);
+  const others = 'fees' in at ? columns.filter(isOtherFee) : [];
+  return others.map(({ label }) => ({
+    message: `"${columns[at.fees].label}" was added as fees, and "${label}" was not.`,
+  }));
+}
+
 function usualKind(columns) {
   const names = columns.map(({ name }) => headerKey(name)).join();
   if (TOLL_WORDS.test(names) && !/\b(gallons?|odometer)\b/.test(names)) return 'toll';
@@ -86,6 +96,7 @@ export function recogniseLayout({ columns, rows, delimiter, sheet, unreadSheets 
   const decimal_mark = chooseDecimalMark(MONEY_ROLES.flatMap(cellsOf), answers.decimal_mark, remarks);
   const looksForeign = decimal_mark === 'comma' || delimiter === ';';
   const date_order = chooseDateOrder(cellsOf('date'), answers.date_order, looksForeign, remarks);
+  remarks.notices.push(...feeNotices(columns, at));
   if (unreadSheets.length > 0)
     remarks.notices.push({ message: `Only the sheet "${sheet}" was read, not "${unreadSheets.join('" or "')}".` });
 

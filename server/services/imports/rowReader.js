@@ -3,7 +3,7 @@ import { COLUMN_LABELS } from '#rules/imports/importTerms';
 import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
 import { foreignCurrencyIn, readAmount } from './amountCells.js';
-import { CANCELLED, PENDING, TOP_UP, TOTAL, YES } from './chargeWords.js';
+import { CANCELLED, CREDIT_MARK, isTopUp, PENDING, TOTAL, YES } from './chargeWords.js';
 import { dayReader, readMinutes } from './dateCells.js';
 import { identifierOf, textOf } from './identifiers.js';
 import { MONEY_ROLES } from './recogniseLayout.js';
@@ -27,7 +27,7 @@ function whySkipped(row, cells, headers) {
   if (!row.date && !/\d/.test(text.amount + text.credit + text.card)) return 'Not a charge.';
   if (YES.test(text.cancelled) || CANCELLED.test(text.status)) return 'Cancelled.';
   if (PENDING.test(text.status)) return 'Still pending: the amount may change.';
-  return TOP_UP.test(`${text.product} ${text.description}`) ? 'A payment or top-up.' : null;
+  return isTopUp(`${text.product} ${text.description}`) ? 'A payment or top-up.' : null;
 }
 
 function whyInvalid({ text, date, money }, headers) {
@@ -48,6 +48,12 @@ function whyMisshapen(cells, width, usualLength, amountIndex) {
   return cells.length < usualLength && cells.length <= amountIndex + 1 ? 'This row is cut short.' : null;
 }
 
+/** An amount marked CR, after it or in a column for that, is a credit whatever sign the file gives to charges. */
+function markedMoney({ text, money }) {
+  const isCredit = money.amount && (/CR$/i.test(text.amount) || CREDIT_MARK.test(text.direction));
+  return isCredit ? { ...money, amount: null, credit: money.amount.abs().plus(money.credit?.abs() ?? 0) } : money;
+}
+
 /** Returns a function that reads one row's cells. A row that is no charge gets a `state` and a `reason`. */
 export function rowReader({ columns, rows }, { at, reading }) {
   const readDay = dayReader(reading.date_order);
@@ -66,6 +72,7 @@ export function rowReader({ columns, rows }, { at, reading }) {
     const fault = whyMisshapen(cells, columns.length, usualLength, at.amount) ?? whyInvalid(row, reading.columns);
     if (fault) return Object.assign(row, invalid(fault));
     return Object.assign(row, {
+      money: markedMoney(row),
       card: identifierOf(cells[at.card]),
       unit: identifierOf(cells[at.unit]),
       reference: identifierOf(cells[at.reference]),
