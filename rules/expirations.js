@@ -1,3 +1,4 @@
+import { counted } from './counted.js';
 import { daysBetween } from './days.js';
 import { DOCUMENT_LABELS, documentSeenBy, OWNER_TABLES, ownerName, ownerOf } from './documents.js';
 import { isOffice } from './roles.js';
@@ -61,5 +62,5 @@ export function expiryStatus(due, today) {
   if (days < 0) return { tone: 'red', text: 'Expired' };
   if (days === 0) return { tone: 'amber', text: 'Due today' };
   if (days > AMBER_DAYS) return { tone: 'green', text: 'Valid' };
-  return { tone: 'amber', text: days === 1 ? '1 day left' : `${days} days left` };
+  return { tone: 'amber', text: `${counted(days, 'day')} left` };
 }

@@ -1,9 +1,8 @@
 import { LIMITS } from './limits.js';
 import { compareMoney, formatMoney, roundMoney } from './money.js';
 
-export const RATE_TYPES = ['flat', 'per_mile', 'percent'];
-
 export const RATE_TYPE_LABELS = { flat: 'Flat', per_mile: 'Per mile', percent: 'Percent' };
+export const RATE_TYPES = Object.keys(RATE_TYPE_LABELS);
 
 export const PAY_TERM_FIELDS = [
   'rate_type',

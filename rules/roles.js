@@ -1,5 +1,5 @@
-export const ROLES = ['driver', 'dispatcher', 'admin'];
 export const ROLE_LABELS = { driver: 'Driver', dispatcher: 'Dispatcher', admin: 'Admin' };
+export const ROLES = Object.keys(ROLE_LABELS);
 
 export const isDriver = (member) => member.roles.includes('driver');
 export const isAdmin = (member) => member.roles.includes('admin');

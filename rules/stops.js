@@ -1,7 +1,7 @@
 import { dayInZone, formatInZone } from './zones.js';
 
-export const STOP_TYPES = ['pickup', 'delivery', 'fuel', 'other'];
 export const STOP_LABELS = { pickup: 'Pickup', delivery: 'Delivery', fuel: 'Fuel', other: 'Other' };
+export const STOP_TYPES = Object.keys(STOP_LABELS);
 
 export const isDockStop = (stop) => stop.type === 'pickup' || stop.type === 'delivery';
 export const firstPickup = (trip) => trip.stops.find((stop) => stop.type === 'pickup');

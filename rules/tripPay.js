@@ -1,3 +1,4 @@
+import { counted } from './counted.js';
 import { detentionHours } from './detention.js';
 import {
   divideMoney,
@@ -64,7 +65,7 @@ function detentionAt(trip, stop) {
 
 function tripExtras(trip) {
   const dockStops = trip.stops.filter(isDockStop);
-  const timesStops = (count, rate) => `${count} extra ${count === 1 ? 'stop' : 'stops'} × ${formatRate(rate)}`;
+  const timesStops = (count, rate) => `${counted(count, 'extra stop')} × ${formatRate(rate)}`;
   return [
     ...extra('empty_miles', trip.empty_miles, trip.empty_rate, timesMiles),
     ...extra('fuel_surcharge', trip.loaded_miles, trip.surcharge_rate, timesMiles),

@@ -5,7 +5,11 @@ import { throwawayEnvironment } from '../server/tests/support/testServer.js';
 import { fillDemoFleet } from './demo/fillDemoFleet.js';
 
 const { env, discard } = await throwawayEnvironment();
-const server = await launchServer(readSettings({ ...env, PORT: process.env.PORT }));
+const server = await launchServer(readSettings({ ...env, PORT: process.env.PORT })).catch(async (error) => {
+  await discard();
+  console.error(`The demo could not start: ${error.message}`);
+  process.exit(1);
+});
 for (const signal of ['SIGINT', 'SIGTERM'])
   process.on(signal, () =>
     server

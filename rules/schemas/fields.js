@@ -74,14 +74,10 @@ function decimal({ example, places, max, signed, write }) {
   return typedNumber(`Enter a number like ${example}, with a point before the decimals.`, faultOf, write);
 }
 
-export const amount = decimal({ example: '1,250.50', places: 2, max: LIMITS.amount, write: roundMoney });
-export const signedAmount = decimal({
-  example: '1,250.50',
-  places: 2,
-  max: LIMITS.amount,
-  signed: true,
-  write: roundMoney,
-});
+const CENTS = { example: '1,250.50', places: 2, max: LIMITS.amount, write: roundMoney };
+
+export const amount = decimal(CENTS);
+export const signedAmount = decimal({ ...CENTS, signed: true });
 export const baseRate = decimal({ example: '2.50', places: 4, max: LIMITS.amount, write: roundRate });
 export const unitRate = decimal({ example: '0.575', places: 4, max: LIMITS.unitRate, write: roundRate });
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ENTERABLE_KINDS, isEscrowRefund } from '../items.js';
+import { CLAIM_LABELS, ENTERABLE_KINDS, isEscrowRefund } from '../items.js';
 import { FREQUENCY_LABELS } from '../recurring.js';
 import { storageKey } from './documentSchemas.js';
 import {
@@ -54,7 +54,7 @@ export const itemListQuery = z.object({
   ...pageFields,
   driver_id: uuid().optional(),
   trip_id: uuid().optional(),
-  status: oneOf(['claimed', 'accepted', 'rejected']).optional(),
+  status: oneOf(Object.keys(CLAIM_LABELS)).optional(),
   unsettled: queryFlag,
 });
 

@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { TRIP_STATUSES } from '../tracking.js';
+import { TAP_FIELDS, TRIP_STATUSES } from '../tracking.js';
 import { day, instant, oneOf, optionalText, pageFields, queryFlag, uuid } from './fields.js';
 
 // `client_id` lets the server tell a repeat from a new tap, even after the first was undone.
 const queuedFields = { client_id: uuid().optional() };
 
 export const tapSchema = z.object({ ...queuedFields, at: instant.optional() });
-export const undoSchema = z.object({ ...queuedFields, action: oneOf(['arrive', 'depart']) });
+export const undoSchema = z.object({ ...queuedFields, action: oneOf(Object.keys(TAP_FIELDS)) });
 export const correctionSchema = z.object({
   ...queuedFields,
   arrived_at: instant.optional(),

@@ -42,6 +42,8 @@ export const COLUMN_NAMES = Object.fromEntries(
   Object.entries(NAMES).map(([role, names]) => [role, names.split(/,\s+/).map((equals) => equals.split('|'))]),
 );
 
+export const MONEY_ROLES = ['amount', 'fees', 'credit', 'advance', 'advance_fee', 'rebate'];
+
 const ALL_NAMES = new Set(Object.values(COLUMN_NAMES).flat(2));
 
 /** "Card #", "CARD NO." and "CardNumber" are all `card number`; "Amount (USD)" is `amount`. */

@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 import { COLUMN_LABELS, DATE_ORDERS, DECIMAL_MARKS, NEEDED_COLUMNS } from '#rules/imports/importTerms';
 import { invalidFields } from '#rules/Refusal';
 import { surveyAmounts } from './amountCells.js';
-import { COLUMN_NAMES, headerKey } from './columnNames.js';
+import { COLUMN_NAMES, headerKey, MONEY_ROLES } from './columnNames.js';
 import { surveyDates } from './dateCells.js';
 
-export const MONEY_ROLES = ['amount', 'fees', 'credit', 'advance', 'advance_fee', 'rebate'];
 const INCLUDES_FEES = /\b(total|due|billed)\b/;
 const TOLL_WORDS = /\b(tag|transponder|plaza|toll|lane)\b/;
 const FUEL_WORDS = /\b(fuel|gallons?|gal|odometer|card|truck stop|diesel)\b/;

@@ -4,9 +4,9 @@ import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
 import { foreignCurrencyIn, readAmount } from './amountCells.js';
 import { CANCELLED, CREDIT_MARK, isTopUp, PENDING, TOTAL, YES } from './chargeWords.js';
+import { MONEY_ROLES } from './columnNames.js';
 import { dayReader, readMinutes } from './dateCells.js';
 import { identifierOf, textOf } from './identifiers.js';
-import { MONEY_ROLES } from './recogniseLayout.js';
 
 const DOLLARS = /^(|-|\$|(USD|US|U\.S\.|dollars?)(\b|\W).*)$/i;
 const LABEL_ROLES = ['date', 'card', 'driver', 'unit', 'reference'];
