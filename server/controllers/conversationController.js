@@ -13,13 +13,13 @@ async function openDirectConversation(db, member, memberIds) {
   if (!other?.active) throw invalidFields({ member_ids: 'Choose one other member of your company.' });
   const { id, is_new } = await findOrInsertPair(db, [member.id, other.id]);
   if (is_new) db.publish('conversation', id);
-  return findConversation(db, id);
+  return { id };
 }
 
 export async function openConversation({ db, member, body: { kind, trip_id, member_ids } }) {
   const opening =
     kind === 'trip' ? openTripChannel(db, member, trip_id) : openDirectConversation(db, member, member_ids);
-  return conversationSeenBy(member, await opening);
+  return conversationSeenBy(member, await findConversation(db, (await opening).id));
 }
 
 export async function showConversations({ db, member, query }) {

@@ -39,5 +39,6 @@ export async function runUseCase(services, entry, claims, readInput) {
     entry.run({ ...context, ...validate(entry, await readInput()), services, now: new Date().toISOString() });
 
   if (!entry.ownTransactions) return transaction((db, caller) => run({ ...caller, db }));
-  return run({ ...(await transaction((_db, caller) => caller)), transaction });
+  const caller = await transaction((_db, admitted) => admitted);
+  return run({ ...caller, transaction: (work) => services.database.giveWay().then(() => transaction(work)) });
 }

@@ -6,10 +6,13 @@ import { andAll } from './rowModel.js';
 
 const WORKING_SET = 400;
 
+const CONVERSATION = sql`
+  id, company_id, kind, trip_id, trip_reference, message_count, readers, active_at, version,
+  array_remove(ARRAY[first_member_id, second_member_id], NULL) AS member_ids`;
+
 /** The select list of a conversation with its latest message, from `conversations`. */
 const WHOLE_CONVERSATION = sql`
-  id, company_id, kind, trip_id, trip_reference, message_count, readers, active_at, version,
-  array_remove(ARRAY[first_member_id, second_member_id], NULL) AS member_ids,
+  ${CONVERSATION},
   (SELECT to_json(latest) FROM (
     SELECT id, conversation_id, seq, sender_id, client_id, body, attachment_key, attachment_mime,
       iso(sent_at) AS sent_at
@@ -28,11 +31,9 @@ export const findConversations = (db, ids) =>
 export const findConversation = async (db, id) => (await findConversations(db, [id]))[0] ?? null;
 
 /** Writers to one conversation take turns, which is what puts `seq` and `sent_at` in commit order. */
-export async function lockConversation(db, id) {
-  const isStored = await db.one(sql`
-    SELECT FROM conversations WHERE company_id = current_company() AND id = ${id} FOR NO KEY UPDATE`);
-  return isStored && findConversation(db, id);
-}
+export const lockConversation = (db, id) =>
+  db.one(sql`
+    SELECT ${CONVERSATION} FROM conversations WHERE company_id = current_company() AND id = ${id} FOR NO KEY UPDATE`);
 
 export async function listConversations(db, member, { after, limit, working_set }) {
   const cursor = readCursor(after, 2);

@@ -27,14 +27,14 @@ export const findTrip = async (db, id) => (await findTrips(db, [id]))[0] ?? null
 
 /** Reads after it has the lock, so that the stops are as fresh as the trip's own row. */
 export async function lockTrip(db, id) {
-  await db.one(sql`SELECT FROM trips WHERE company_id = current_company() AND id = ${id} FOR NO KEY UPDATE`);
-  return findTrip(db, id);
+  const locked = await db.one(
+    sql`SELECT id FROM trips WHERE company_id = current_company() AND id = ${id} FOR NO KEY UPDATE`,
+  );
+  return locked && findTrip(db, locked.id);
 }
 
-export async function lockTripOfStop(db, stopId) {
-  const stop = await db.one(sql`SELECT trip_id FROM stops WHERE company_id = current_company() AND id = ${stopId}`);
-  return stop && lockTrip(db, stop.trip_id);
-}
+export const lockTripOfStop = (db, stopId) =>
+  lockTrip(db, sql`(SELECT trip_id FROM stops WHERE company_id = current_company() AND id = ${stopId})`);
 
 const ownColumns = (trip) => ({
   ...omit(trip, ['stops', 'loads', 'version']),

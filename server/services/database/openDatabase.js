@@ -13,6 +13,7 @@ export async function openDatabase(settings, logger) {
 
   return {
     transaction,
+    giveWay: engine.giveWay,
     inCompany: (companyId, work) =>
       transaction(async (db) => {
         await db.enterCompany(companyId);

@@ -15,6 +15,7 @@ export const embeddedFolder = (dataDir) => path.join(dataDir, 'database');
 /**
  * The database that the settings name, as it stands. An engine has:
  *   withClient(work)                       lends a `pg` client
+ *   giveWay()                              waits, briefly, until no other work is waiting for a client
  *   listen(channel, { onMessage, onGap })  `onGap` runs after an outage, in which messages may have been missed
  *   close()
  */

@@ -46,5 +46,5 @@ export function openPostgresEngine(connectionString, clientOptions, logger) {
     await Promise.all([listener?.end(), pool.end()]);
   }
 
-  return { withClient, listen, close };
+  return { withClient, giveWay: async () => {}, listen, close };
 }

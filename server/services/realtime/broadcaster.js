@@ -12,6 +12,8 @@ const BULK_PER_BATCH = 40;
 // A lone change goes out at once. Those that follow closely share their queries and writes.
 const GATHER_MS = 20;
 
+const isOpen = ({ socket }) => socket.readyState === socket.OPEN;
+
 async function loadRecords(db, changes) {
   const records = {};
   for (const [topic, group] of groupBy(changes, (change) => change.topic)) {
@@ -30,7 +32,7 @@ export function createBroadcaster({ database, logger }) {
   let draining = null;
   let accessChanges = 0;
 
-  const listenersIn = (audience) => [...audience.values()].flatMap((devices) => [...devices]);
+  const listenersIn = (audience) => [...audience.values()].flat();
   const everyListener = () => [...audiences.values()].flatMap(listenersIn);
   const resync = (listeners) => listeners.forEach(({ socket }) => socket.close(CLOSE_AND_RESYNC));
 
@@ -44,9 +46,9 @@ export function createBroadcaster({ database, logger }) {
     const makers = changes.map((change) => frameMaker(change, records[change.topic][change.id]));
     for (const devices of audience.values()) {
       // A change of rights closes all of a member's sockets, so the open ones agree on who the member is.
-      const open = [...devices].filter(({ socket }) => socket.readyState === socket.OPEN);
-      const frames = open.length > 0 ? makers.map((frameFor) => frameFor(open[0].member)).filter(Boolean) : [];
-      if (frames.length > 0) for (const listener of open) sendFrames(listener, frames);
+      const member = devices.find(isOpen)?.member;
+      const frames = member ? makers.map((frameFor) => frameFor(member)).filter(Boolean) : [];
+      if (frames.length > 0) for (const listener of devices.filter(isOpen)) sendFrames(listener, frames);
     }
   }
 
@@ -71,11 +73,12 @@ export function createBroadcaster({ database, logger }) {
     add(listener) {
       const { company_id, id } = listener.member;
       const audience = audiences.get(company_id) ?? new Map();
-      const devices = audience.get(id) ?? new Set();
-      audiences.set(company_id, audience.set(id, devices.add(listener)));
+      const devices = audience.get(id) ?? [];
+      devices.push(listener);
+      audiences.set(company_id, audience.set(id, devices));
       listener.socket.once('close', () => {
-        devices.delete(listener);
-        if (devices.size === 0) audience.delete(id);
+        devices.splice(devices.indexOf(listener), 1);
+        if (devices.length === 0) audience.delete(id);
         if (audience.size === 0) audiences.delete(company_id);
       });
     },
