@@ -1,26 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { chargeStamp } from '#rules/imports/importChoices';
 import { pick } from '#rules/objects';
-import { Refusal } from '#rules/Refusal';
 import { isDriver } from '#rules/roles';
-import { READING_FIELDS } from '#rules/schemas/importSchemas';
 import { lockCompany } from '../models/companyModel.js';
-import { chargedKinds, layoutAnswers } from '../models/importAnswerModel.js';
+import { chargedKinds } from '../models/importAnswerModel.js';
 import { findStoredShare, withdrawBatch } from '../models/importBatchModel.js';
-import { deleteImport, findImport, findImportsStamp, listImports } from '../models/importModel.js';
+import { deleteImport, findImport, listImports } from '../models/importModel.js';
 import { findRow } from '../models/rowModel.js';
-import { previewImport } from '../services/imports/importPreview.js';
+import { assessImport } from '../services/imports/importAssessor.js';
 import { deleteExpiredBatches, saveImport } from '../services/imports/importSaver.js';
-import { runInWorker } from '../services/workers/runInWorker.js';
 import { ensure, found } from '../utils/guards.js';
-
-const READER = new URL('../services/imports/readCharges.js', import.meta.url);
-
-const asRefusal = (questions) =>
-  new Refusal('import_needs_answer', {
-    message: questions.map(({ message }) => message).join(' '),
-    fields: Object.fromEntries(questions.map(({ field, message }) => [field, message])),
-  });
+import { JsonReply } from '../utils/JsonReply.js';
 
 const filenameOf = (file) =>
   file.originalname
@@ -28,28 +18,25 @@ const filenameOf = (file) =>
     .slice(0, 200)
     .toWellFormed();
 
-export async function importFile({ transaction, member, body, file, now }) {
-  const read = await runInWorker(READER, 'readCharges', {
-    bytes: file.buffer,
-    answers: pick(body, Object.keys(READING_FIELDS)),
-    remembered: await transaction(layoutAnswers.recall),
-  });
-  if (read.questions.length > 0 && (body.commit || !body.ask)) throw asRefusal(read.questions);
-  const choices = { ...body.choices, driver_id: body.driver_id };
+function replyOf({ read, summary, rowsJson }, outcome) {
+  const reading = pick(read, ['headers', 'reading', 'questions', 'notices']);
+  return new JsonReply('rows', [rowsJson], { ...reading, ...summary, ...outcome });
+}
+
+export async function importFile(request) {
+  const { transaction, member, body, file, now } = request;
   const record = { id: body.id ?? randomUUID(), filename: filenameOf(file), created_by: member.id, created_at: now };
 
   // A save that another one overtakes starts again, and so sees that one's charges.
   for (;;) {
-    const stamp = await transaction(findImportsStamp);
-    const preview = await previewImport(transaction, read.charges, { choices, member, now });
-    const reply = { ...pick(read, ['headers', 'reading', 'questions', 'notices']), ...preview };
-    if (!body.commit) return reply;
+    const assessment = await assessImport(request);
+    if (!body.commit) return replyOf(assessment);
 
     const earlier = await transaction((db) => findRow(db, 'imports', record.id));
-    if (earlier) return { ...reply, import: earlier };
-    ensure(!body.seen || body.seen === chargeStamp(preview), 'import_changed');
-    const saved = await saveImport(transaction, record, { read, choices, preview, stamp });
-    if (saved) return { ...reply, ...saved };
+    if (earlier) return replyOf(assessment, { import: earlier });
+    ensure(!body.seen || body.seen === chargeStamp(assessment.summary), 'import_changed');
+    const saved = await saveImport(transaction, record, assessment);
+    if (saved) return replyOf(assessment, saved);
   }
 }
 

@@ -16,11 +16,11 @@ export const extendBatch = (db, id, share) =>
 export const revealBatch = (db, id) => updateOpenBatch(db, id, sql`expires_at = NULL`);
 export const abandonBatch = (db, id) => updateOpenBatch(db, id, sql`expires_at = now()`);
 
-export const insertBatchItems = (db, id, items) =>
+export const insertBatchItems = (db, id, itemsJson) =>
   db.many(sql`
     INSERT INTO items (batch_id, source, driver_id, kind, amount, date, memo)
     SELECT ${id}, 'import', driver_id, kind, amount, date, memo
-    FROM json_to_recordset(${JSON.stringify(items)}) AS (driver_id uuid, kind text, amount numeric, date date, memo text)`);
+    FROM json_to_recordset(${itemsJson}) AS (driver_id uuid, kind text, amount numeric, date date, memo text)`);
 
 /** How much of an import's items is stored, or null if its saving has not begun. */
 export async function findStoredShare(db, importId) {

@@ -27,17 +27,14 @@ export async function listImports(db, { after, limit }) {
   return pageOf(rows, limit, ({ created_at, id }) => [created_at, id]);
 }
 
-export async function findImportedCharges(db, days) {
-  const rows = await db.many(sql`
-    SELECT date, charges FROM import_days WHERE company_id = current_company() AND date = ANY (${days})`);
-  return rows.flatMap(({ date, charges }) => charges.map((charge) => ({ date, ...charge })));
-}
+/** Each day's `charges` are JSON text, as `insertImportDay` takes them. */
+export const findImportedDays = (db, days) =>
+  db.many(
+    sql`SELECT date, charges::text FROM import_days WHERE company_id = current_company() AND date = ANY (${days})`,
+  );
 
-/** `days` are `{ date, charges }`. */
-export const insertImportDays = (db, importId, days) =>
-  db.many(sql`
-    INSERT INTO import_days (import_id, date, charges)
-    SELECT ${importId}, date, charges FROM json_to_recordset(${JSON.stringify(days)}) AS (date date, charges json)`);
+export const insertImportDay = (db, importId, { date, charges }) =>
+  db.many(sql`INSERT INTO import_days (import_id, date, charges) VALUES (${importId}, ${date}, ${charges})`);
 
 export const deleteImport = (db, id) =>
   db.many(sql`DELETE FROM imports WHERE company_id = current_company() AND id = ${id}`);
@@ -47,15 +44,18 @@ export const findDrivers = (db) =>
     sql`SELECT id, full_name, active FROM members WHERE company_id = current_company() AND 'driver' = ANY (roles)`,
   );
 
-/** The trips with a truck and a driver that were picked up between two instants, with their first and last stops' times. */
-export const findTruckTrips = (db, from, to) =>
-  db.many(sql`
-    SELECT driver_id, status, delivered_on, unit, plate, plate_state,
-      least(first.arrived_at, first.appt_from) AS starts_at, first.time_zone AS start_zone,
-      last.appt_to AS due_at, last.time_zone AS due_zone
-    FROM trips
-    JOIN trucks ON trucks.company_id = trips.company_id AND trucks.id = truck_id,
-    LATERAL (SELECT * FROM stops WHERE company_id = trips.company_id AND trip_id = trips.id ORDER BY seq LIMIT 1) AS first,
-    LATERAL (SELECT * FROM stops WHERE company_id = trips.company_id AND trip_id = trips.id ORDER BY seq DESC LIMIT 1) AS last
-    WHERE trips.company_id = current_company() AND pickup_at BETWEEN ${from} AND ${to}
-      AND status <> 'cancelled' AND driver_id IS NOT NULL`);
+/** As JSON text, the trips with a truck and a driver that were picked up between two days, with their stops' times. */
+export async function findTruckTrips(db, from, to) {
+  const { trips } = await db.one(sql`
+    SELECT coalesce(json_agg(trip), '[]')::text AS trips FROM (
+      SELECT driver_id, status, delivered_on, unit, plate, plate_state,
+        iso(least(first.arrived_at, first.appt_from)) AS starts_at, first.time_zone AS start_zone,
+        iso(last.appt_to) AS due_at, last.time_zone AS due_zone
+      FROM trips
+      JOIN trucks ON trucks.company_id = trips.company_id AND trucks.id = truck_id,
+      LATERAL (SELECT * FROM stops WHERE company_id = trips.company_id AND trip_id = trips.id ORDER BY seq LIMIT 1) AS first,
+      LATERAL (SELECT * FROM stops WHERE company_id = trips.company_id AND trip_id = trips.id ORDER BY seq DESC LIMIT 1) AS last
+      WHERE trips.company_id = current_company() AND pickup_at BETWEEN ${from} AND ${to}
+        AND status <> 'cancelled' AND driver_id IS NOT NULL) AS trip`);
+  return trips;
+}

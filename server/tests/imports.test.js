@@ -361,7 +361,7 @@ test('a save that was cut off charges nobody, blocks nothing, and is cleared awa
   const id = randomUUID();
   const batch = await inCompany((db) => openBatch(db, id));
   const stored = { driver_id: office.ids.marta, kind: 'fuel', amount: '-342.54', date: WEEK.period_start };
-  await inCompany((db) => insertBatchItems(db, batch.id, [stored]));
+  await inCompany((db) => insertBatchItems(db, batch.id, JSON.stringify([stored])));
   for (const path of ['/items', '/imports']) assert.deepEqual((await office.admin.get(path)).items, []);
   assert.equal((await office.admin.get(`/members/${office.ids.marta}/balances`)).unpaid.total, '0.00');
   assert.deepEqual((await office.admin.post('/pay-runs', WEEK)).items, []);

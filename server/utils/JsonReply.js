@@ -1,7 +1,8 @@
-/** What a controller returns when it has its reply as JSON already. */
+/** What a controller returns when it has a long list as JSON already: `fields`, and under `name` the list's `parts`. */
 export class JsonReply {
-  constructor(bytes) {
-    this.bytes = bytes;
+  constructor(name, parts, fields) {
+    const head = Buffer.from(`{${JSON.stringify(name)}:`);
+    this.bytes = Buffer.concat([head, ...parts, Buffer.from(`,${JSON.stringify(fields).slice(1)}`)]);
   }
 
   toJSON() {

@@ -1,4 +1,3 @@
-import { groupBy, pick } from '#rules/objects';
 import { lockCompany } from '../../models/companyModel.js';
 import { chargedKinds, holderDrivers, layoutAnswers } from '../../models/importAnswerModel.js';
 import {
@@ -9,56 +8,31 @@ import {
   openBatch,
   revealBatch,
 } from '../../models/importBatchModel.js';
-import { findImportsStamp, insertImportDays } from '../../models/importModel.js';
+import { findImportsStamp, insertImportDay } from '../../models/importModel.js';
 import { insertRow } from '../../models/rowModel.js';
 import { ensure } from '../../utils/guards.js';
-import { slicesOf } from '../../utils/slicesOf.js';
 
-// Each slice is a transaction, and other requests get the database in between.
-const ITEMS_PER_SLICE = 500;
-const ITEM_FIELDS = ['driver_id', 'kind', 'amount', 'date', 'memo'];
+const DELETED_PER_SLICE = 500;
 
-/** Giving the unmatched rows to one driver assigns their cards as surely as naming each. */
-async function rememberAnswers(db, { layout, answers }, { rows }, choices) {
-  const assigned = rows
-    .filter(({ matched_by }) => matched_by === 'default')
-    .map(({ holder, driver_id }) => [holder, driver_id]);
-  const holders = [...assigned, ...Object.entries(choices.assignments)].filter(([holder]) =>
-    /^(card|name|unit):/.test(holder),
-  );
-  await holderDrivers.remember(db, Object.fromEntries(holders));
+async function rememberAnswers(db, { read, choices, toStore }) {
+  await holderDrivers.remember(db, toStore.holders);
   await chargedKinds.remember(db, choices.charged_kinds);
-  await layoutAnswers.remember(db, { [layout]: answers });
+  await layoutAnswers.remember(db, { [read.layout]: read.answers });
 }
 
-/** What later imports must know of the rows that were charged or left out, as `{ date, charges }` in date order. */
-function decidedDays(entries, rows) {
-  const decided = [...rows.keys()].filter((at) => rows[at].state === 'new' || rows[at].left_out === 'by_office');
-  const byDay = groupBy(decided, (at) => rows[at].date);
-  const markOf = (at) => ({ amount: rows[at].amount, traits: entries[at].traits, left_out: rows[at].left_out });
-  return [...byDay.keys()].sort().map((date) => ({ date, charges: byDay.get(date).map(markOf) }));
-}
-
-async function fillBatch(transaction, batchId, rows) {
-  const slices = slicesOf(
-    rows.filter(({ state }) => state === 'new'),
-    ITEMS_PER_SLICE,
-  );
-  for (const [index, slice] of slices.entries()) {
+/** Each slice is a transaction, and other requests get the database in between. */
+async function fillBatch(transaction, batchId, slices) {
+  for (const [index, itemsJson] of slices.entries()) {
     await transaction(async (db) => {
       ensure(await extendBatch(db, batchId, (index + 1) / slices.length), 'unavailable');
-      await insertBatchItems(
-        db,
-        batchId,
-        slice.map((row) => pick(row, ITEM_FIELDS)),
-      );
+      await insertBatchItems(db, batchId, itemsJson);
     });
   }
 }
 
 /** Deletes the hidden items of imports that were undone, overtaken or cut off by a crash. */
 export async function deleteExpiredBatches(transaction) {
-  while (await transaction((db) => deleteExpiredSlice(db, ITEMS_PER_SLICE)));
+  while (await transaction((db) => deleteExpiredSlice(db, DELETED_PER_SLICE)));
 }
 
 /**
@@ -66,25 +40,26 @@ export async function deleteExpiredBatches(transaction) {
  * if there was nothing to charge or leave out. If another import was saved or undone since `stamp`, the preview's
  * duplicates may be wrong, so this saves nothing and returns null.
  */
-export async function saveImport(transaction, record, { read, choices, preview, stamp }) {
-  const days = decidedDays(read.charges, preview.rows);
+export async function saveImport(transaction, record, assessment) {
+  const { summary, stamp } = assessment;
+  const { days, itemSlices } = assessment.toStore;
   if (days.length === 0) {
-    await transaction((db) => rememberAnswers(db, read, preview, choices));
+    await transaction((db) => rememberAnswers(db, assessment));
     return { import: null };
   }
-  const { count: item_count, amount } = preview.to_charge;
+  const { count: item_count, amount } = summary.to_charge;
   const totals = { first_day: days[0].date, last_day: days.at(-1).date, item_count, amount };
   const batch = await transaction((db) => openBatch(db, record.id));
-  await fillBatch(transaction, batch.id, preview.rows);
+  await fillBatch(transaction, batch.id, itemSlices);
 
   const outcome = await transaction(async (db) => {
     await lockCompany(db);
     if ((await findImportsStamp(db)) !== stamp) return abandonBatch(db, batch.id).then(() => null);
     ensure(await revealBatch(db, batch.id), 'unavailable');
     const saved = await insertRow(db, 'imports', { ...record, ...totals });
-    await insertImportDays(db, saved.id, days);
-    await rememberAnswers(db, read, preview, choices);
-    for (const { driver_id } of preview.drivers) db.publish('ledger', driver_id);
+    for (const day of days) await insertImportDay(db, saved.id, day);
+    await rememberAnswers(db, assessment);
+    for (const { driver_id } of summary.drivers) db.publish('ledger', driver_id);
     return { import: saved };
   });
   await deleteExpiredBatches(transaction);

@@ -5,7 +5,7 @@ import { findTrips } from '../../models/tripModel.js';
 import { JsonReply } from '../../utils/JsonReply.js';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
-const COMMA = Buffer.from(',');
+const [OPENING, COMMA, CLOSING] = ['[', ',', ']'].map((mark) => Buffer.from(mark));
 
 // A trip never changes without its version rising, so an entry is never stale, in any number of processes.
 const tripJson = new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: (bytes) => bytes.length });
@@ -28,6 +28,5 @@ export async function tripPageReply(db, member, { items, next }) {
   }
 
   const list = [...page.values()].filter(Boolean).flatMap((bytes) => [COMMA, bytes]);
-  const parts = [Buffer.from('{"items":['), ...list.slice(1), Buffer.from(`],"next":${JSON.stringify(next)}}`)];
-  return new JsonReply(Buffer.concat(parts));
+  return new JsonReply('items', [OPENING, ...list.slice(1), CLOSING], { next });
 }
