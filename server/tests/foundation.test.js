@@ -7,6 +7,7 @@ import { after, describe, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { CLOSE_AND_RESYNC } from '#rules/protocol';
 import { maintainEmbedded } from '../services/housekeeping.js';
+import { runInWorker } from '../services/workers/runInWorker.js';
 import { eventually } from './support/eventually.js';
 import { hire, ownerOperator, tripBody } from './support/fleet.js';
 import { postFile } from './support/sampleFiles.js';
@@ -115,6 +116,12 @@ describe('sockets', () => {
     t.mock.method(database, 'transaction', removeAfterAdmission, { times: 1 });
     await assert.rejects(leaver.connect(), /403/);
   });
+});
+
+test('a worker that dies is replaced, and only a task that kills it twice is refused', async () => {
+  const tasks = new URL('./support/failingTasks.js', import.meta.url);
+  await assert.rejects(runInWorker(tasks, 'crash'), { code: 'file_too_complex' });
+  assert.equal(await runInWorker(tasks, 'crashOnce', `${server.env.DATA_DIR}/crashed`), 'done');
 });
 
 describe('the embedded database', { skip: Boolean(server.env.DATABASE_URL) }, () => {

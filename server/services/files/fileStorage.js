@@ -10,11 +10,7 @@ import { eraseFromDisk, pathOf, writeToDisk } from './fileFolder.js';
 
 // `context` is that of a controller with its own transactions: `{ transaction, member, services }`.
 
-async function runFileTask(name, input) {
-  // sharp asks to be loaded by the main thread first, so that its libraries outlive the workers.
-  await import('sharp');
-  return runInWorker(new URL('./fileTasks.js', import.meta.url), name, input);
-}
+const runFileTask = (name, input) => runInWorker(new URL('./fileTasks.js', import.meta.url), name, input);
 
 /** Stores what `prepare` makes under `key`, unless that has been done. The bytes reach the disk before the row. */
 async function storeOnce({ transaction, member, services }, key, prepare) {

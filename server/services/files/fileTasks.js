@@ -5,7 +5,7 @@ import { Refusal } from '#rules/Refusal';
 import { ensure } from '../../utils/guards.js';
 import { preparePicture } from './pictures.js';
 
-// These run on a worker thread. Each resolves to `{ mime, bytes, pages, thumbnail }`.
+// These run in a worker. Each resolves to `{ mime, bytes, pages, thumbnail }`.
 
 const loadPdfTools = () => import('./pdfs.js');
 

@@ -1,40 +1,47 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
 import { Refusal } from '#rules/Refusal';
 
-const THREADS = Math.min(4, Math.max(2, availableParallelism() - 1));
+const WORKERS = Math.min(4, Math.max(2, availableParallelism() - 1));
 const TASK_MS = 60_000;
+export const WORKER_IDLE_MS = 30_000;
+
+// Processes, not threads: a file that crashes a decoder leaves the server running, and all their memory comes back.
+const pool = new Tinypool({
+  filename: new URL('./workerEntry.js', import.meta.url).href,
+  runtime: 'child_process',
+  serialization: 'advanced',
+  execArgv: ['--max-old-space-size=1024'],
+  minThreads: 0,
+  maxThreads: WORKERS,
+  idleTimeout: WORKER_IDLE_MS,
+  terminateTimeout: 0,
+});
+// This reports a worker that ended while idle, which loses nothing.
+pool.on('error', () => {});
 
 // Tasks wait here rather than in the pool, so that their time limit starts when they do.
-const inTurn = pLimit(THREADS);
-let pool;
+const inTurn = pLimit(WORKERS);
 
-async function openPool() {
-  const { Piscina } = await import('piscina');
-  const filename = new URL('./workerEntry.js', import.meta.url).href;
-  return new Piscina({
-    filename,
-    minThreads: 0,
-    maxThreads: THREADS,
-    idleTimeout: 60_000,
-    atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: 1024 },
-  });
+/** A worker may be ended through no fault of its task, as by Ctrl-C, so the file is blamed only the second time. */
+async function run(task, mayRetry) {
+  const signal = AbortSignal.timeout(TASK_MS);
+  try {
+    return await pool.run(task, { signal });
+  } catch (cause) {
+    const hasDied = cause.message === 'Worker exited unexpectedly';
+    if (hasDied && mayRetry) return run(task, false);
+    throw hasDied || signal.aborted ? new Refusal('file_too_complex', { cause }) : cause;
+  }
 }
 
 /**
- * Calls the export `name` of the module at `moduleUrl` on a worker thread, for work that would hold up the main one.
- * Input and result are cloned, so a Buffer arrives as a Uint8Array. A Refusal thrown there is thrown here.
+ * Calls the export `name` of the module at `moduleUrl` in a worker, for work that would hold up the server and has no
+ * side effects. Input and result are cloned, so a Buffer arrives as a Uint8Array. A Refusal thrown there is thrown here.
  */
-export const runInWorker = (moduleUrl, name, input) =>
-  inTurn(async () => {
-    const workers = await (pool ??= openPool());
-    const signal = AbortSignal.timeout(TASK_MS);
-    const { result, refusal } = await workers
-      .run({ href: String(moduleUrl), name, input }, { signal })
-      .catch((error) => {
-        throw signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('file_too_complex') : error;
-      });
-    if (refusal) throw new Refusal(refusal.code, refusal);
-    return result;
-  });
+export async function runInWorker(moduleUrl, name, input) {
+  const { result, refusal } = await inTurn(run, { href: String(moduleUrl), name, input }, true);
+  if (refusal) throw new Refusal(refusal.code, refusal);
+  return result;
+}

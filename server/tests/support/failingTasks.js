@@ -1,0 +1,9 @@
+import { existsSync, writeFileSync } from 'node:fs';
+
+export const crash = () => process.kill(process.pid, 'SIGKILL');
+
+export function crashOnce(marker) {
+  if (existsSync(marker)) return 'done';
+  writeFileSync(marker, '');
+  return crash();
+}
