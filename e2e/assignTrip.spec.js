@@ -1,5 +1,5 @@
 import { smallFleet, tripBody } from '../server/tests/support/fleet.js';
-import { button, expect, field, test, text } from './support/fixtures.js';
+import { button, confirm, expect, field, test, text } from './support/fixtures.js';
 
 const choice = (page, name) => page.getByRole('radio', { name });
 const unassigned = (office) => office.post('/trips', tripBody({ driver_id: null, rate_type: null, rate: null }));
@@ -40,6 +40,8 @@ test('assigning a driver without terms asks for the rate', async ({ server, open
   await choice(page, 'Percent').click();
   await field(page, 'Rate').fill('25');
   await field(page, 'Line haul').fill('1,024.10');
+  await button(page, 'Back').click();
+  await confirm(page, 'Keep editing');
   await expect(text(page, '$256.03')).toBeVisible();
   await button(page, 'Assign').click();
   await expect(text(page, 'L-1001 is assigned.')).toBeVisible();

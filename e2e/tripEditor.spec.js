@@ -112,6 +112,9 @@ test('a half-typed trip survives a reload and a lost signal, and an unknown plac
   await expect(text(page, 'Choose the time zone of this place.')).toBeVisible();
 
   await page.reload();
+  await expect(text(page, 'This is your unsaved draft.')).toBeVisible();
+  await button(page, 'Back').click();
+  await confirm(page, 'Keep editing');
   await expect(field(page, 'Rate')).toHaveValue('$1,250.5');
   await button(stopCard(page, 2), /Choose zone/).click();
   await page.getByRole('radio', { name: 'Mountain' }).click();

@@ -22,7 +22,7 @@ async function typeInto(label, value, nth = 0) {
 
 const openEditor = () => act(async () => navigationRef.navigate('TripEditor'));
 
-test('the editor suggests places, redraws only what a keystroke changes, and keeps its draft', async () => {
+test('the editor suggests places, redraws only what a keystroke changes, and asks before Back', async () => {
   await startAsOwnerOperator();
   await openEditor();
   await see('Save trip');
@@ -39,8 +39,11 @@ test('the editor suggests places, redraws only what a keystroke changes, and kee
   expect(await typeInto('Opens', '15', 1)).toEqual(['Place', 'Opens', 'Closes']);
 
   await tap('Back');
-  await openEditor();
-  await see('This is your unsaved draft.');
+  await tap('Keep editing');
   await see('$2,677.50');
+  await tap('Back');
+  await tap('Discard');
+  await openEditor();
+  expect(await screen.findByLabelText('Reference')).toHaveDisplayValue('');
   await signOut();
 });

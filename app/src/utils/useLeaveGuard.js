@@ -10,11 +10,16 @@ const QUESTION = {
   isDestructive: true,
 };
 
-/** Asks before leaving a changed form, unless it is the form's own save that leaves. */
-export function useLeaveGuard({ control, isSaving }, isEnabled = true) {
+export const askToDiscard = (wording) => askToConfirm({ ...QUESTION, ...wording });
+
+/** While `isChanged`, the screen is left only if `mayLeave` resolves to true. */
+export function useLeaveGuard(isChanged, mayLeave) {
   const navigation = useNavigation();
+  usePreventRemove(isChanged, async ({ data }) => (await mayLeave()) && navigation.dispatch(data.action));
+}
+
+/** Asks before leaving a changed form, unless it is the form's own save that leaves. */
+export function useFormGuard({ control, isSaving }, isEnabled = true) {
   const { isDirty } = useFormState({ control });
-  usePreventRemove(isEnabled && isDirty, async ({ data }) => {
-    if (isSaving.current || (await askToConfirm(QUESTION))) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isEnabled && isDirty, () => isSaving.current || askToDiscard());
 }

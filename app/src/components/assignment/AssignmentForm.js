@@ -10,6 +10,7 @@ import { touchedFields, tripValuesOf } from '#rules/tripForm/tripValues';
 import { useCachedRecord, useCollection } from '../../store/recordHooks';
 import { useCompany } from '../../store/sessionHooks';
 import { showDone } from '../../utils/toasts';
+import { useFormGuard } from '../../utils/useLeaveGuard';
 import { useNow } from '../../utils/useNow';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import Screen from '../common/Screen';
@@ -39,6 +40,7 @@ export default function AssignmentForm({ trip }) {
       navigation.goBack();
     },
   });
+  useFormGuard(form);
   const values = useWatch({ control: form.control });
   const chooseDriver = useDriverChoice(form);
   const driver = useCachedRecord('members', values.driver_id);

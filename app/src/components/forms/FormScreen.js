@@ -1,11 +1,11 @@
-import { useLeaveGuard } from '../../utils/useLeaveGuard';
+import { useFormGuard } from '../../utils/useLeaveGuard';
 import Screen from '../common/Screen';
 import Scroller from '../common/Scroller';
 import SubmitBar from './SubmitBar';
 
 /** A screen of fields with its save button at the bottom, under `summary`. Leaving it changed asks first. */
 export default function FormScreen({ form, submitTitle, summary, isGuarded, children, ...screen }) {
-  useLeaveGuard(form, isGuarded);
+  useFormGuard(form, isGuarded);
   const footer = (
     <>
       {summary}

@@ -1,4 +1,5 @@
 import { claimAnswerSchema } from '#rules/schemas/itemSchemas';
+import { useFormGuard } from '../../utils/useLeaveGuard';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import Sheet from '../common/Sheet';
 import Field from '../forms/Field';
@@ -8,8 +9,13 @@ export default function RejectClaimSheet({ visible, onClose, onReject }) {
   const form = useSchemaForm({
     schema: claimAnswerSchema,
     defaultValues: { note: '' },
-    onSubmit: (answer) => onReject(answer).then(onClose),
+    async onSubmit(answer) {
+      await onReject(answer);
+      form.reset();
+      onClose();
+    },
   });
+  useFormGuard(form);
   return (
     <Sheet
       visible={visible}

@@ -5,6 +5,7 @@ import Notice from '../common/Notice';
 import Field from '../forms/Field';
 import FormScreen from '../forms/FormScreen';
 import CrewFields from './CrewFields';
+import DraftKeeper from './DraftKeeper';
 import LivePlan from './LivePlan';
 import LiveSummary from './LiveSummary';
 import LoadList from './LoadList';
@@ -23,6 +24,7 @@ export default function TripForm({ trip, start, draft, onStartOver }) {
   const isRestored = start.values !== start.base;
   return (
     <TripPreview form={form} saved={saved}>
+      <DraftKeeper form={form} draft={draft} />
       <FormScreen
         form={form}
         title={trip ? 'Edit trip' : 'New trip'}

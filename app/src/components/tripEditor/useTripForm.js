@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import * as z from 'zod';
 import { loadGazetteer } from '#rules/places/loadGazetteer';
 import { readTripValues } from '#rules/tripForm/readTripValues';
 import { differingFields } from '#rules/tripForm/tripValues';
 import { client } from '../../store/client';
-import { showDone } from '../../utils/toasts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { saveTripEdit } from './saveTripEdit';
 import { useLiveBase } from './useLiveBase';
@@ -20,10 +19,10 @@ const schema = z.any().transform(async (values, context) => {
 const saveTrip = (request) => client.workspace.save('trips', request);
 
 /**
- * The editor's form, which keeps a draft as it changes. `start` is `{ id, base, values }`: the trip's id, the values
- * before any editing, and those to show. `trip` is the stored trip, unless this is a new one.
+ * The editor's form. `start` is `{ id, base, values }`: the trip's id, the values before any editing, and those to
+ * show. `unsavedDraft()` gives the same for the form as it stands. `trip` is the stored trip, unless this is a new one.
  */
-export function useTripForm({ trip, start, draft: { keep, drop } }) {
+export function useTripForm({ trip, start, draft }) {
   const navigation = useNavigation();
   const wasSent = useRef(false);
   const isSaved = useRef(false);
@@ -45,25 +44,19 @@ export function useTripForm({ trip, start, draft: { keep, drop } }) {
       const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), baseRef.current) : saveNew(body));
       if (!saved) return;
       isSaved.current = true;
-      await drop();
+      await draft.drop();
       if (trip) navigation.popTo('TripDetail', { id });
       else navigation.replace('TripDetail', { id });
     },
   });
 
-  const { subscribe, getValues } = form;
-  useEffect(() => {
-    const hasDraft = () => !isSaved.current && differingFields(getValues(), baseRef.current).length > 0;
-    const stopKeeping = subscribe({
-      formState: { values: true },
-      callback: () => (hasDraft() ? keep({ id, base: baseRef.current, values: getValues() }) : drop()),
-    });
-    const stopTelling = navigation.addListener('beforeRemove', () => {
-      if (hasDraft()) showDone('Not saved yet. Your draft is kept on this device.');
-    });
-    return () => [stopKeeping, stopTelling].forEach((stop) => stop());
-  }, [subscribe, getValues, navigation, keep, drop, id]);
   useLiveBase(form, trip, baseRef);
 
-  return form;
+  function unsavedDraft() {
+    const values = form.getValues();
+    const isChanged = !isSaved.current && differingFields(values, baseRef.current).length > 0;
+    return isChanged ? { id, base: baseRef.current, values } : null;
+  }
+
+  return { ...form, unsavedDraft };
 }

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
@@ -8,15 +7,13 @@ import FileStep from '../../components/imports/FileStep';
 import ImportProgress from '../../components/imports/ImportProgress';
 import PreviewStep from '../../components/imports/PreviewStep';
 import SavedStep from '../../components/imports/SavedStep';
-import { askToConfirm } from '../../utils/askToConfirm';
+import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useImportDraft } from './useImportDraft';
 
 const DISCARD = {
   title: 'Discard this import?',
   message: 'Your choices have not been saved.',
-  confirmLabel: 'Discard',
   cancelLabel: 'Keep checking',
-  isDestructive: true,
 };
 
 function mainAction({ step, file, error, review, isChanged, reread, save, restart }, navigation) {
@@ -34,8 +31,8 @@ export default function ImportScreen({ navigation }) {
   const draft = useImportDraft();
   const { step, file, progress, error } = draft;
   const action = mainAction(draft, navigation);
-  const mayDiscard = async () => !draft.isChanged || askToConfirm(DISCARD);
-  usePreventRemove(draft.isChanged, async ({ data }) => (await mayDiscard()) && navigation.dispatch(data.action));
+  const mayDiscard = async () => !draft.isChanged || askToDiscard(DISCARD);
+  useLeaveGuard(draft.isChanged, mayDiscard);
 
   const isUnderWay = step === 'columns' || step === 'preview';
   const startOver = {

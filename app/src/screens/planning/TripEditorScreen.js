@@ -8,15 +8,7 @@ import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
 import { platform } from '../../services/platform';
 import { useCollection, useEquipment, useMembers, useRecord } from '../../store/recordHooks';
 import { useStoredDraft } from '../../store/useStoredDraft';
-import { askToConfirm } from '../../utils/askToConfirm';
-
-const START_OVER = {
-  title: 'Discard this draft?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+import { askToDiscard } from '../../utils/useLeaveGuard';
 
 function Editor({ trip, original, draft }) {
   const trips = useCollection('trips');
@@ -35,7 +27,7 @@ function Editor({ trip, original, draft }) {
   const [start, setStart] = useState(() => (isDraftUseful ? draft.stored : freshStart()));
 
   async function startOver() {
-    if (!(await askToConfirm(START_OVER))) return;
+    if (!(await askToDiscard({ title: 'Discard this draft?' }))) return;
     draft.drop();
     setStart(freshStart());
   }

@@ -4,6 +4,7 @@ import { settlementLines } from '#rules/settlementChanges';
 import { actOn } from '../../../store/settlementHooks';
 import { tw } from '../../../styles/theme';
 import { showDone } from '../../../utils/toasts';
+import { useFormGuard } from '../../../utils/useLeaveGuard';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import Sheet from '../../common/Sheet';
 import Field from '../../forms/Field';
@@ -43,6 +44,7 @@ export default function DisputeSheet({ settlement, ...sheet }) {
       showDone('Sent to the office');
     },
   });
+  useFormGuard(form);
   return (
     <Sheet {...sheet} title="Dispute this settlement" footer={<SubmitBar form={form} title="Send dispute" />}>
       <Field form={form} name="note" label="What is wrong?" multiline />

@@ -1,6 +1,7 @@
 import { replySchema } from '#rules/schemas/settlementSchemas';
 import { actOn } from '../../../store/settlementHooks';
 import { showDone } from '../../../utils/toasts';
+import { useFormGuard } from '../../../utils/useLeaveGuard';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import Sheet from '../../common/Sheet';
 import Field from '../../forms/Field';
@@ -18,6 +19,7 @@ export default function ReplySheet({ settlement, ...sheet }) {
       showDone('Reply sent');
     },
   });
+  useFormGuard(form);
   return (
     <Sheet {...sheet} title="Reply" footer={<SubmitBar form={form} title="Send reply" />}>
       <Quote tone="red" by={settlement.driver_name} note={settlement.dispute_note} />

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
+
+/**
+ * Keeps what is typed on the device, against a crash or a reload, and asks before Back drops it. It is a component so
+ * that the first keystroke does not redraw the form.
+ */
+export default function DraftKeeper({ form: { subscribe, unsavedDraft, isSaving }, draft }) {
+  const [isChanged, setIsChanged] = useState(() => unsavedDraft() !== null);
+
+  const store = useEffectEvent(() => {
+    const unsaved = unsavedDraft();
+    setIsChanged(unsaved !== null);
+    if (unsaved) draft.keep(unsaved);
+    else draft.drop();
+  });
+  useEffect(() => subscribe({ formState: { values: true }, callback: () => store() }), [subscribe]);
+
+  useLeaveGuard(isChanged, async () => {
+    if (isSaving.current) return true;
+    const isDiscarded = await askToDiscard();
+    if (isDiscarded) await draft.drop();
+    return isDiscarded;
+  });
+
+  return null;
+}
