@@ -4,7 +4,7 @@ export const tickBox = (page, name) => page.getByRole('checkbox', { name });
 
 /** Waits for a settlement's own screen to show this status in its band. */
 export const expectStatus = (page, status) =>
-  expect(page.getByRole('group', { name: 'Net pay' })).toContainText(status);
+  expect(page.getByRole('group', { name: 'Net pay' }).getByTestId('settlement-status')).toHaveText(status);
 
 export async function setPeriod(page, { period_start, period_end }) {
   await field(page, 'From').fill(period_start);

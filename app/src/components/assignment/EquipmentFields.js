@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { useEquipment } from '../../store/recordHooks';
-import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import Select from '../forms/Select';
 import { useWithChosen } from './useWithChosen';
 
@@ -14,9 +13,7 @@ function UnitField({ form, name, label, units, warningsFor }) {
     { value: null, label: 'None' },
     ...units.map((unit) => ({ value: unit.id, label: unit.unit, detail: detailOf(unit) })),
   ];
-  return (
-    units.length > 0 && <Field form={form} name={name} as={Select} label={label} options={options} style={tw`flex-1`} />
-  );
+  return <Field form={form} name={name} as={Select} label={label} options={options} />;
 }
 
 /** The truck and trailer, where the company has any. With `warningsFor`, each choice says what speaks against it. */
@@ -25,9 +22,9 @@ export default function EquipmentFields(props) {
   const trailers = useWithChosen(useEquipment('trailers'), 'trailers', props.form.getValues('trailer_id'));
   if (trucks.length + trailers.length === 0) return null;
   return (
-    <View style={tw`flex-row gap-3`}>
-      <UnitField {...props} name="truck_id" label="Truck" units={trucks} />
-      <UnitField {...props} name="trailer_id" label="Trailer" units={trailers} />
-    </View>
+    <FieldRow>
+      {trucks.length > 0 && <UnitField {...props} name="truck_id" label="Truck" units={trucks} />}
+      {trailers.length > 0 && <UnitField {...props} name="trailer_id" label="Trailer" units={trailers} />}
+    </FieldRow>
   );
 }

@@ -10,8 +10,6 @@ export default function MissingTerms({ form, trip, driver }) {
   if (!faults) return null;
   const lineHaul = trip.line_haul === null && <LineHaulField form={form} />;
   return (
-    <View style={tw.style('gap-3 px-1 pt-3', !faults.rate && 'flex-row')}>
-      {faults.rate ? <RateFields form={form}>{lineHaul}</RateFields> : lineHaul}
-    </View>
+    <View style={tw`gap-3 px-1 pt-3`}>{faults.rate ? <RateFields form={form}>{lineHaul}</RateFields> : lineHaul}</View>
   );
 }

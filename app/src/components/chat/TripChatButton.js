@@ -11,7 +11,7 @@ export default function TripChatButton({ trip, style }) {
   if (!hasColleagues && unread === 0) return null;
   return (
     <Button
-      variant="secondary"
+      variant="link"
       icon={unread > 0 ? 'message-badge' : 'message-text-outline'}
       title={unread > 0 ? `Trip chat, ${unread} unread` : 'Trip chat'}
       onPress={() => navigation.navigate('Conversation', { id: trip.id })}

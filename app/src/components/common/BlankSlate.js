@@ -7,7 +7,7 @@ import Text from './Text';
 /** `action` is a Button's props. */
 export default function BlankSlate({ icon, title, hint, action }) {
   return (
-    <View style={tw`grow items-center justify-center gap-2 px-6 py-10`}>
+    <View style={tw`grow items-center justify-center gap-2 px-4 py-10`}>
       <IconDisc icon={icon} tone="grey" size={72} style={tw`mb-2`} />
       <Text variant="heading" style={tw`text-center`}>
         {title}
@@ -17,7 +17,7 @@ export default function BlankSlate({ icon, title, hint, action }) {
           {hint}
         </Text>
       )}
-      {action && <Button style={tw`mt-3 px-6`} {...action} />}
+      {action && <Button style={tw`mt-3`} {...action} />}
     </View>
   );
 }

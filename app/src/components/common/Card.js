@@ -13,8 +13,8 @@ export default function Card({ title, aside, isFlush, onPress, style, children, 
       {...props}
     >
       {title && (
-        <View style={tw.style('flex-row items-center justify-between gap-2', isFlush && 'px-4 pt-4 pb-1')}>
-          <Text variant="heading" role="heading" style={tw`shrink`}>
+        <View style={tw.style('flex-row flex-wrap items-center justify-between gap-x-2', isFlush && 'px-4 pt-4 pb-1')}>
+          <Text variant="heading" role="heading" style={tw`max-w-full`}>
             {title}
           </Text>
           {aside}

@@ -8,6 +8,7 @@ import IconDisc from './IconDisc';
 import Text from './Text';
 
 const SCALE_IN = { from: { opacity: 0, scale: 0.9 }, to: { opacity: 1, scale: 1 } };
+const ANSWER = tw`min-w-[48%] max-w-full grow px-2`;
 
 /** Shows the question that `askToConfirm` is waiting on. */
 export default function DialogHost() {
@@ -37,13 +38,13 @@ export default function DialogHost() {
           <Text color="muted" style={tw`text-center`}>
             {message}
           </Text>
-          <View style={tw`flex-row gap-2`}>
-            <Button title={cancelLabel} variant="neutral" onPress={() => answer(false)} style={tw`flex-1 px-2`} />
+          <View style={tw`flex-row flex-wrap gap-2`}>
+            <Button title={cancelLabel} variant="neutral" onPress={() => answer(false)} style={ANSWER} />
             <Button
               title={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => answer(true)}
-              style={tw`flex-1 px-2`}
+              style={ANSWER}
             />
           </View>
         </ScrollView>

@@ -6,7 +6,7 @@ import Text from './Text';
 export default function MoneySummary({ label, amount, detail }) {
   return (
     <View style={tw`items-center rounded-xl bg-page p-4`}>
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" style={tw`text-center`}>
         {label}
       </Text>
       <Text variant="hero" color={isNegative(amount) ? 'red' : 'action'}>

@@ -13,7 +13,16 @@ const VARIANTS = {
   hero: 'font-title text-3xl text-ink',
 };
 
+// Type that is large already grows less with the phone's text size, so that an amount stays on one line.
+const MOST_GROWTH = { title: 1.6, figure: 1.4, hero: 1.15 };
+
 /** `color` is a name from the palette. */
 export default function Text({ variant = 'body', color, style, ...props }) {
-  return <NativeText style={[tw.style(VARIANTS[variant], color && `text-${color}`), style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      style={[tw.style(VARIANTS[variant], color && `text-${color}`), style]}
+      {...props}
+    />
+  );
 }

@@ -7,11 +7,11 @@ export default function ValueLine({ label, detail, value, color, isTotal }) {
   const variant = isTotal ? 'strong' : 'small';
   return (
     <View style={isTotal && tw`border-t border-line pt-3`}>
-      <View style={tw`flex-row items-start gap-4`}>
-        <Text variant={variant} style={tw`flex-1`}>
+      <View style={tw`flex-row flex-wrap items-start gap-x-4`}>
+        <Text variant={variant} style={tw`grow basis-2/5`}>
           {label}
         </Text>
-        <Text variant={isTotal ? 'strong' : 'label'} color={color} style={tw`max-w-3/5 text-right`}>
+        <Text variant={isTotal ? 'strong' : 'label'} color={color} style={tw`ml-auto max-w-full text-right`}>
           {value}
         </Text>
       </View>

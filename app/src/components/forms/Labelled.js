@@ -1,19 +1,31 @@
+import { useContext, useId } from 'react';
 import { View } from 'react-native';
 import { palette, tw } from '../../styles/theme';
 import Text from '../common/Text';
+import { RowLabels } from './FieldRow';
 
 export const inputBox = (error) => [
   tw.style('min-h-12 rounded-lg border-2 bg-white px-3', error ? 'border-red' : 'border-outline'),
   { outlineColor: error ? palette.red : palette.action },
 ];
 
+function Label({ children }) {
+  const row = useContext(RowLabels);
+  const id = useId();
+  const onLayout = row ? ({ nativeEvent }) => row.measure(id, nativeEvent.layout.height) : undefined;
+  const text = (
+    <Text variant="small" color="muted" onLayout={onLayout}>
+      {children}
+    </Text>
+  );
+  return row ? <View style={[tw`justify-end`, { minHeight: row.height }]}>{text}</View> : text;
+}
+
 /** A label above an input, and its error or hint below. */
 export default function Labelled({ label, error, hint, style, children }) {
   return (
     <View style={[tw`gap-1`, style]}>
-      <Text variant="small" color="muted">
-        {label}
-      </Text>
+      <Label>{label}</Label>
       {children}
       {error ? (
         <Text variant="small" color="red" role="alert">

@@ -3,6 +3,7 @@ import { readableColumn, tw } from '../../styles/theme';
 import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 
 function salutation(now) {
   const hour = new Date(now).getHours();
@@ -10,10 +11,12 @@ function salutation(now) {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export default function Greeting({ name, now, onSeeTrips }) {
+export default function Greeting({ name, now, onSeeProfile, onSeeTrips }) {
   return (
     <View style={[readableColumn, tw`flex-row items-center gap-3 py-3 pr-2 pl-4`]}>
-      <Avatar name={name} size={48} isRinged />
+      <Touchable label="Your profile" onPress={onSeeProfile}>
+        <Avatar name={name} size={48} isRinged />
+      </Touchable>
       <View style={tw`flex-1`}>
         <Text variant="small" color="muted">
           {salutation(now)}

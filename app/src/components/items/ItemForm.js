@@ -1,13 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { formatMoney } from '#rules/money';
 import { useCachedRecord, useMemberName } from '../../store/recordHooks';
 import { useServerData } from '../../store/serverHooks';
-import { tw } from '../../styles/theme';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import DateBox from '../forms/DateBox';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import FormScreen from '../forms/FormScreen';
 import ItemFields from './ItemFields';
 import ReceiptBox from './ReceiptBox';
@@ -34,10 +33,10 @@ export default function ItemForm({ form, title, driverId, tripId }) {
         />
       </Card>
       <Card title="Optional">
-        <View style={tw`flex-row gap-3`}>
-          <Field form={form} name="quantity" label={quantity} inputMode="decimal" style={tw`flex-1`} />
-          <Field form={form} name="rate" label={rate} inputMode="decimal" style={tw`flex-1`} />
-        </View>
+        <FieldRow>
+          <Field form={form} name="quantity" label={quantity} inputMode="decimal" />
+          <Field form={form} name="rate" label={rate} inputMode="decimal" />
+        </FieldRow>
         <Field form={form} name="receipt_key" as={ReceiptBox} label="Receipt" />
       </Card>
     </FormScreen>

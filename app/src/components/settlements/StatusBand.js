@@ -11,10 +11,10 @@ export default function StatusBand({ status, aside }) {
   return (
     <View style={tw`flex-row flex-wrap items-center gap-x-2 bg-${tone}-tint px-4 py-2`}>
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={tone} testID="settlement-status" style={tw`grow`}>
         {STATUS_LABELS[status]}
       </Text>
-      <Text variant="small" color={tone} style={tw`ml-auto shrink`}>
+      <Text variant="small" color={tone} style={tw`shrink`}>
         {aside}
       </Text>
     </View>

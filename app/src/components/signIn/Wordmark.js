@@ -11,7 +11,7 @@ export default function Wordmark() {
         Trucking{'\n'}Management
       </Text>
       <Text color="muted" style={tw`text-center`}>
-        Plan it. Haul it. Get paid to the cent.
+        Plan it. Haul it.{'\n'}Get paid to the cent.
       </Text>
     </View>
   );

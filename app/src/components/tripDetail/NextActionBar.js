@@ -1,21 +1,18 @@
-import { View } from 'react-native';
-import { tw } from '../../styles/theme';
-import Button from '../common/Button';
+import ButtonBar from '../common/ButtonBar';
 import Text from '../common/Text';
 import { stopPosition } from '../trips/tripWords';
 import { useStopTaps } from '../trips/useStopTaps';
 
 export default function NextActionBar({ trip, next }) {
   const { tapButton, undoButton } = useStopTaps(trip);
+  const buttons = [{ action: 'tap', ...tapButton(next) }];
+  if (undoButton) buttons.push({ action: 'undo', variant: 'neutral', ...undoButton });
   return (
     <>
       <Text variant="small" color="muted" numberOfLines={1}>
         {stopPosition(trip, next.stop)} · {next.stop.address}
       </Text>
-      <View style={tw`flex-row gap-2`}>
-        {undoButton && <Button variant="neutral" {...undoButton} />}
-        <Button isLarge {...tapButton(next)} style={tw`flex-1`} />
-      </View>
+      <ButtonBar buttons={buttons} />
     </>
   );
 }

@@ -73,7 +73,7 @@ export default function TimelineStop({ trip, stop, isNext }) {
           {formatAppointment(stop)}
         </Text>
         {Boolean(stop.notes) && (
-          <Text variant="small" selectable style={tw`my-1 rounded-lg bg-page px-3 py-2`}>
+          <Text variant="small" selectable style={tw`my-1 rounded-lg border-l-4 border-brand bg-page px-3 py-2`}>
             {stop.notes}
           </Text>
         )}

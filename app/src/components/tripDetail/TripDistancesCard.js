@@ -1,15 +1,13 @@
-import { formatCount } from '#rules/money';
 import Card from '../common/Card';
 import ValueLine from '../common/ValueLine';
+import { formatMiles, totalMiles } from '../trips/tripWords';
 
-const miles = (count) => `${formatCount(count)} mi`;
-
-export default function TripDistancesCard({ trip: { loaded_miles, empty_miles } }) {
+export default function TripDistancesCard({ trip }) {
   return (
     <Card title="Distances">
-      <ValueLine label="Loaded" value={miles(loaded_miles)} />
-      <ValueLine label="Empty" value={miles(empty_miles)} />
-      <ValueLine isTotal label="Total distance" value={miles(loaded_miles + empty_miles)} />
+      <ValueLine label="Loaded" value={formatMiles(trip.loaded_miles)} />
+      <ValueLine label="Empty" value={formatMiles(trip.empty_miles)} />
+      <ValueLine isTotal label="Total distance" value={totalMiles(trip)} />
     </Card>
   );
 }

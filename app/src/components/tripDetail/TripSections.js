@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import TripChatButton from '../chat/TripChatButton';
 import TripItems from '../items/TripItems';
 import TripPlanCard from '../plan/TripPlanCard';
 import TripPayCard from '../tripPay/TripPayCard';
@@ -11,7 +10,6 @@ import TripMenu from './TripMenu';
 function TripSections({ trip }) {
   return (
     <>
-      <TripChatButton trip={trip} />
       <TripPlanCard trip={trip} />
       <TripLoadsCard loads={trip.loads} />
       <TripDistancesCard trip={trip} />

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { firstPickup, lastDelivery, STOP_LABELS } from '#rules/stops';
 import { useHasUnsentChanges } from '../../store/tripHooks';
 import { tw } from '../../styles/theme';
+import TripChatButton from '../chat/TripChatButton';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
 import StepDiscs from '../common/StepDiscs';
 import Text from '../common/Text';
 import { ALERT_LOOKS, STATUS_LOOKS, STOP_ICONS } from '../trips/tripLooks';
+import TripPay from '../trips/TripPay';
 import TripProgress from '../trips/TripProgress';
 import { outlookText } from '../trips/tripWords';
 
@@ -42,6 +44,10 @@ export default function TripStatusCard({ trip, outlook }) {
         {firstPickup(trip).address} → {lastDelivery(trip).address}
       </Text>
       {trip.status !== 'cancelled' && <Steps trip={trip} outlook={outlook} />}
+      <View style={tw`-mb-3 min-h-13 flex-row flex-wrap items-center gap-x-2 border-t border-line pt-1`}>
+        <TripPay trip={trip} />
+        <TripChatButton trip={trip} style={tw`-mr-2`} />
+      </View>
     </Card>
   );
 }

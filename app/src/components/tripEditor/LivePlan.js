@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { FRESH_HOURS } from '#rules/DutyClock';
 import { isOpen } from '#rules/tracking';
-import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import PlanCard from '../plan/PlanCard';
 import Disclosure from './Disclosure';
 import { useTripPreview } from './TripPreview';
@@ -25,7 +24,7 @@ export default function LivePlan({ form }) {
   return (
     <Plan>
       <Disclosure form={form} names={Object.keys(CLOCK_LABELS).map(nameOf)} title="Driver's hours left on setting out">
-        <View style={tw`flex-row flex-wrap gap-3`}>
+        <FieldRow>
           {Object.entries(CLOCK_LABELS).map(([clock, label]) => (
             <Field
               key={clock}
@@ -34,10 +33,9 @@ export default function LivePlan({ form }) {
               label={`${label} (hours)`}
               placeholder={String(FRESH_HOURS[clock])}
               inputMode="decimal"
-              style={tw`grow basis-2/5`}
             />
           ))}
-        </View>
+        </FieldRow>
       </Disclosure>
     </Plan>
   );

@@ -1,5 +1,4 @@
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { loadValuesOf } from '#rules/tripForm/tripValues';
 import { tw } from '../../styles/theme';
@@ -7,6 +6,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 
 export default function LoadList({ form }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'loads' });
@@ -27,16 +27,10 @@ export default function LoadList({ form }) {
         return (
           <Card key={id} role="group" aria-label={title} title={title} aside={bin}>
             <Field form={form} name={`${path}.commodity`} label="Commodity" />
-            <View style={tw`flex-row gap-3`}>
-              <Field
-                form={form}
-                name={`${path}.weight_lb`}
-                label="Weight (lb)"
-                inputMode="numeric"
-                style={tw`flex-1`}
-              />
-              <Field form={form} name={`${path}.pieces`} label="Pieces" inputMode="numeric" style={tw`flex-1`} />
-            </View>
+            <FieldRow>
+              <Field form={form} name={`${path}.weight_lb`} label="Weight (lb)" inputMode="numeric" />
+              <Field form={form} name={`${path}.pieces`} label="Pieces" inputMode="numeric" />
+            </FieldRow>
             <Field
               form={form}
               name={`${path}.broker_ref`}

@@ -7,6 +7,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import { useTripPreview } from './TripPreview';
 
 function Suggestion({ form, kind }) {
@@ -26,7 +27,7 @@ function Suggestion({ form, kind }) {
           style={tw`px-2`}
         />
       )}
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption" numberOfLines={3}>
         {kind === 'empty' ? `Estimate from ${suggested.emptyFrom.address}` : 'Estimate, not a routed distance'}
       </Text>
     </>
@@ -35,17 +36,17 @@ function Suggestion({ form, kind }) {
 
 export default function MilesFields({ form }) {
   const column = (kind, label) => (
-    <View style={tw`flex-1 gap-2`}>
+    <View style={tw`gap-2`}>
       <Field form={form} name={`${kind}_miles`} label={label} placeholder="0" inputMode="numeric" />
       <Suggestion form={form} kind={kind} />
     </View>
   );
   return (
     <Card title="Miles">
-      <View style={tw`flex-row gap-3`}>
+      <FieldRow>
         {column('loaded', 'Loaded miles')}
         {column('empty', 'Empty miles')}
-      </View>
+      </FieldRow>
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { parseClockTime } from '#rules/clockTime';
-import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import DayChoice from './DayChoice';
 import { zoneName } from './zoneOptions';
 
@@ -11,7 +10,7 @@ function TimeField({ form, name, ...props }) {
     const time = parseClockTime(form.getValues(name) ?? '');
     if (time) form.setValue(name, time);
   }
-  return <Field form={form} name={name} inputMode="numeric" onBlur={tidy} style={tw`flex-1`} {...props} />;
+  return <Field form={form} name={name} inputMode="numeric" onBlur={tidy} {...props} />;
 }
 
 /** A stop's appointment. Days are tapped and times typed, which takes a third of the taps of a phone's pickers. */
@@ -32,13 +31,13 @@ export default function WindowFields({ form, index, zone }) {
   const goToNextStop = () => form.setFocus(`stops.${index + 1}.address`);
   return (
     <>
-      <View style={tw`flex-row gap-3`}>
+      <FieldRow>
         <TimeField
           form={form}
           name={`${path}.appt_from`}
           label={`Opens${inZone}`}
           aria-label="Opens"
-          placeholder="24-hour, 0800"
+          placeholder="Like 1430"
           onSubmitEditing={goToNextStop}
         />
         <TimeField
@@ -48,7 +47,7 @@ export default function WindowFields({ form, index, zone }) {
           placeholder="Same time"
           onSubmitEditing={goToNextStop}
         />
-      </View>
+      </FieldRow>
       <Field
         form={form}
         name={`${path}.from_day`}

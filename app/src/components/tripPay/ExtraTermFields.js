@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { DEFAULT_FREE_MINUTES } from '#rules/detention';
-import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 
 const EXTRA_TERMS = {
   empty_rate: { label: 'Empty pay', hint: '$ an empty mile' },
@@ -21,7 +20,7 @@ export const EXTRA_TERM_NAMES = Object.keys(EXTRA_TERMS);
 /** Pay beyond the base rate. A blank field shows what applies in its place, from `inherited`. */
 export default function ExtraTermFields({ form, inherited = {} }) {
   return (
-    <View style={tw`flex-row flex-wrap gap-3`}>
+    <FieldRow>
       {Object.entries(EXTRA_TERMS).map(([name, { unset = 'None', ...input }]) => (
         <Field
           key={name}
@@ -29,10 +28,9 @@ export default function ExtraTermFields({ form, inherited = {} }) {
           name={name}
           inputMode="decimal"
           placeholder={String(inherited[name] ?? unset)}
-          style={tw`grow basis-2/5`}
           {...input}
         />
       ))}
-    </View>
+    </FieldRow>
   );
 }

@@ -1,4 +1,3 @@
-import { tw } from '../../styles/theme';
 import Field from '../forms/Field';
 
 export default function LineHaulField({ form }) {
@@ -10,7 +9,6 @@ export default function LineHaulField({ form }) {
       aria-label="Line haul"
       inputMode="decimal"
       hint="What the load pays the company"
-      style={tw`flex-1`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatCount, formatMoney, formatRate, isNegative, isPositive, negateMoney } from '#rules/money';
+import { formatMoney, formatRate, isNegative, isPositive, negateMoney } from '#rules/money';
 import { isAdmin, isOwnerOperator } from '#rules/roles';
 import { hasRunningCosts, tripProfit } from '#rules/tripProfit';
 import { useCachedRecord } from '../../store/recordHooks';
@@ -9,6 +9,7 @@ import { tw } from '../../styles/theme';
 import Notice from '../common/Notice';
 import Text from '../common/Text';
 import ValueLine from '../common/ValueLine';
+import { formatMiles } from '../trips/tripWords';
 
 function NoCosts() {
   const navigation = useNavigation();
@@ -35,7 +36,7 @@ export default function ProfitLines({ trip }) {
   }
 
   const { revenue, fuel, other, driver_pay, profit, break_even_rate } = estimate;
-  const miles = `${formatCount(estimate.miles)} mi`;
+  const miles = formatMiles(estimate.miles);
   return (
     <View style={tw`gap-3 rounded-xl bg-page p-3`}>
       <ValueLine label="Revenue" value={formatMoney(revenue)} />

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { tw } from '../../styles/theme';
 import ChipChoice from '../forms/ChipChoice';
 import Field from '../forms/Field';
+import FieldRow from '../forms/FieldRow';
 import { RATE_LABELS, RATE_TYPE_OPTIONS } from './termFields';
 
 /** The rate type and the rate, with `children` beside the rate. A blank rate stands for the one in `inherited`. */
@@ -20,7 +19,7 @@ export default function RateFields({ form, inherited = {}, children }) {
   return (
     <>
       <Field form={form} name="rate_type" as={ChipChoice} label="Rate type" options={RATE_TYPE_OPTIONS} value={type} />
-      <View style={tw`flex-row gap-3`}>
+      <FieldRow>
         <Field
           form={form}
           name="rate"
@@ -30,10 +29,9 @@ export default function RateFields({ form, inherited = {}, children }) {
           placeholder={inheritedRate ?? undefined}
           hint={inheritedRate && "Blank keeps the driver's terms"}
           onChange={typeRate}
-          style={tw`flex-1`}
         />
         {children}
-      </View>
+      </FieldRow>
     </>
   );
 }

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { counted } from '#rules/counted';
 import { formatDay } from '#rules/days';
-import { formatCount, formatMoney } from '#rules/money';
 import { firstPickup, lastDelivery, pickupDay } from '#rules/stops';
 import { isUnassigned } from '#rules/tripSearch';
 import { useMemberName } from '../../store/recordHooks';
@@ -10,11 +9,14 @@ import { useMember } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 import { useIsWide } from '../../utils/useIsWide';
 import Card from '../common/Card';
+import Icon from '../common/Icon';
 import IconDisc from '../common/IconDisc';
 import Pill from '../common/Pill';
 import Text from '../common/Text';
 import { ALERT_LOOKS, STATUS_LOOKS } from './tripLooks';
+import TripPay from './TripPay';
 import TripProgress from './TripProgress';
+import { totalMiles } from './tripWords';
 
 function Heading({ trip, style }) {
   const isOwn = useMember().id === trip.driver_id;
@@ -26,7 +28,7 @@ function Heading({ trip, style }) {
           {trip.reference}
         </Text>
         <Text variant="small" color="muted">
-          {formatCount(trip.loaded_miles + trip.empty_miles)} mi · {formatDay(pickupDay(trip))}
+          <Icon name="map-marker-distance" size={16} color="action" /> {totalMiles(trip)} · {formatDay(pickupDay(trip))}
         </Text>
       </View>
       {Boolean(driverName) && !isOwn && (
@@ -71,9 +73,7 @@ function Places({ trip, isWide }) {
 function PayAndStatus({ trip, outlook, style }) {
   return (
     <View style={[tw`flex-row flex-wrap items-center gap-2`, style]}>
-      <Text variant="strong" color={trip.rate === null ? 'muted' : 'action'} style={tw`grow`}>
-        {trip.rate === null ? 'No rate yet' : formatMoney(trip.total_pay)}
-      </Text>
+      <TripPay trip={trip} />
       {outlook?.alert && <Pill {...ALERT_LOOKS[outlook.alert]} />}
       {isUnassigned(trip) && <Pill text="Unassigned" tone="amber" />}
       <Pill {...STATUS_LOOKS[trip.status]} />

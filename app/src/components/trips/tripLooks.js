@@ -14,8 +14,8 @@ export const ALERT_LOOKS = {
 };
 
 export const STOP_ICONS = {
-  pickup: 'package-up',
-  delivery: 'package-down',
+  pickup: 'map-marker-up',
+  delivery: 'map-marker-down',
   fuel: 'gas-station',
   other: 'map-marker',
 };

@@ -1,7 +1,11 @@
 import { formatMinutes } from '#rules/durations';
-import { formatMoney } from '#rules/money';
+import { formatCount, formatMoney } from '#rules/money';
 import { formatAppointment, STOP_LABELS } from '#rules/stops';
 import { formatInZone } from '#rules/zones';
+
+export const formatMiles = (count) => `${formatCount(count)} mi`;
+
+export const totalMiles = (trip) => formatMiles(trip.loaded_miles + trip.empty_miles);
 
 export const stopPosition = (trip, stop) => `Stop ${stop.seq} of ${trip.stops.length} · ${STOP_LABELS[stop.type]}`;
 

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { Refusal } from '#rules/Refusal';
 import { trailerSchema, truckSchema } from '#rules/schemas/equipmentSchemas';
 import { hasWrongCheckDigit } from '#rules/vin';
@@ -9,11 +8,11 @@ import Notice from '../../components/common/Notice';
 import PendingScreen from '../../components/common/PendingScreen';
 import DateBox from '../../components/forms/DateBox';
 import Field from '../../components/forms/Field';
+import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import { client } from '../../store/client';
 import { useCachedRecord } from '../../store/recordHooks';
 import { useHasSynced } from '../../store/sessionHooks';
-import { tw } from '../../styles/theme';
 import { askToConfirm } from '../../utils/askToConfirm';
 import { useAction } from '../../utils/useAction';
 import { useNewId } from '../../utils/useNewId';
@@ -74,10 +73,10 @@ function EquipmentForm({ kind, unit, navigation }) {
         <Field form={form} name="unit" label="Unit number" {...CAPITALS} />
         <Field form={form} name="vin" label="VIN" {...CAPITALS} />
         <VinWarning control={form.control} />
-        <View style={tw`flex-row gap-3`}>
-          <Field form={form} name="plate" label="Plate" style={tw`flex-2`} {...CAPITALS} />
-          <Field form={form} name="plate_state" label="State" style={tw`flex-1`} {...CAPITALS} />
-        </View>
+        <FieldRow>
+          <Field form={form} name="plate" label="Plate" {...CAPITALS} />
+          <Field form={form} name="plate_state" label="State" {...CAPITALS} />
+        </FieldRow>
       </Card>
       <Card title="Renewals">
         <Field form={form} name="registration_expiry" as={DateBox} label="Registration expiry" isClearable />

@@ -30,7 +30,7 @@ export default function MoreScreen({ navigation }) {
         <Card style={tw`flex-row items-center gap-4`}>
           <Avatar name={member.full_name} size={72} isRinged />
           <View style={tw`flex-1`}>
-            <Text variant="title" numberOfLines={2}>
+            <Text variant="title" color="action" numberOfLines={3}>
               {member.full_name}
             </Text>
             {company.name !== member.full_name && (

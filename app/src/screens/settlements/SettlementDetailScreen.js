@@ -1,10 +1,10 @@
 import { isOffice } from '#rules/roles';
 import { isFinal } from '#rules/settlementStatus';
+import ButtonBar from '../../components/common/ButtonBar';
 import Notice from '../../components/common/Notice';
 import PendingScreen from '../../components/common/PendingScreen';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
-import ButtonBar from '../../components/settlements/ButtonBar';
 import DisputeSheet from '../../components/settlements/detail/DisputeSheet';
 import ReplySheet from '../../components/settlements/detail/ReplySheet';
 import SettlementBody from '../../components/settlements/detail/SettlementBody';

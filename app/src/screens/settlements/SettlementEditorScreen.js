@@ -61,6 +61,8 @@ function Editor({ settlement, driverId, day }) {
   const openLine = (line = isUnfinished ? lineSheet.line : { id: platform.newId() }) =>
     setLineSheet({ line, visible: true });
   const isRevision = Boolean(settlement) && settlement.status !== 'draft';
+  const onlyPayee = payees.length === 1 && payees[0].value === form.getValues('driver_id') ? payees[0] : null;
+  const asksForDriver = !settlement && !onlyPayee;
   const summary = (
     <>
       {editor.isOvertaken && <Notice tone="amber" text={OVERTAKEN} action={{ title: 'OK', onPress: editor.catchUp }} />}
@@ -71,13 +73,13 @@ function Editor({ settlement, driverId, day }) {
     <FormScreen
       form={form}
       title={settlement ? `Edit settlement ${settlement.number}` : 'New settlement'}
-      subtitle={settlement?.driver_name}
+      subtitle={settlement?.driver_name ?? onlyPayee?.label}
       summary={summary}
       submitTitle={isRevision ? 'Save and issue again' : 'Save draft'}
     >
       {settlement && <DisputeCard settlement={settlement} />}
       <Card style={tw`pb-2`}>
-        {!settlement && <Field form={form} name="driver_id" as={Select} label="Driver" options={payees} />}
+        {asksForDriver && <Field form={form} name="driver_id" as={Select} label="Driver" options={payees} />}
         <PeriodFields form={form} fault={editor.periodFault} />
       </Card>
       <Lines editor={editor} disputedIds={settlement?.disputed_line_ids} onEdit={openLine} />

@@ -17,13 +17,13 @@ import { useSettlements } from '../../store/settlementHooks';
 import { tw } from '../../styles/theme';
 import { useIsWide } from '../../utils/useIsWide';
 
-function NoSettlements({ filters, onClear, isForOffice }) {
-  if (filters.status || filters.driver_id) {
+function NoSettlements({ isFiltered, onClear, isForOffice }) {
+  if (isFiltered) {
     const action = { title: 'Show all', variant: 'secondary', onPress: onClear };
     return <BlankSlate icon="filter-off-outline" title="No settlements match" action={action} />;
   }
   const hint = isForOffice
-    ? 'A settlement adds up delivered trips and takes off fuel and other costs. Tap New settlement to start one.'
+    ? 'A settlement adds up delivered trips and takes off fuel and other costs.'
     : 'When the office issues your pay, you can check every line of it here.';
   return <BlankSlate icon="wallet-outline" title="No settlements yet" hint={hint} />;
 }
@@ -34,19 +34,21 @@ export default function SettlementsScreen({ navigation }) {
   const [filters, setFilters] = useState({});
   const { settlements, hasMore, isKnown, loadMore, error, refetch } = useSettlements(filters);
   const isForOffice = isOffice(member);
+  const isFiltered = Boolean(filters.status || filters.driver_id);
+  const hasHistory = isFiltered || settlements.length > 0;
   const soleDriverId = useSoleDriverId();
   const payeeId = isForOffice ? (filters.driver_id ?? soleDriverId) : member.id;
 
   const header = (
     <View style={tw`gap-3`}>
       {isForOffice && <OfficeShortcuts />}
-      {payeeId && <UnpaidBanner driverId={payeeId} />}
+      {payeeId && <UnpaidBanner driverId={payeeId} isOnlyIfOwed={isKnown && !hasHistory} />}
       <WeeklyNetCard driverId={filters.driver_id} />
-      <SettlementFilters filters={filters} onChange={setFilters} isForOffice={isForOffice} />
+      {hasHistory && <SettlementFilters filters={filters} onChange={setFilters} isForOffice={isForOffice} />}
     </View>
   );
   const empty = isKnown ? (
-    <NoSettlements filters={filters} onClear={() => setFilters({})} isForOffice={isForOffice} />
+    <NoSettlements isFiltered={isFiltered} onClear={() => setFilters({})} isForOffice={isForOffice} />
   ) : (
     <Pending error={error} refetch={refetch} />
   );

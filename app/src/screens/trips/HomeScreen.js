@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { isOffice } from '#rules/roles';
+import { isOpen } from '#rules/tracking';
 import { activeTripOf, inBoardOrder } from '#rules/tripProgress';
 import Button from '../../components/common/Button';
 import FloatingButton from '../../components/common/FloatingButton';
@@ -29,18 +30,21 @@ export default function HomeScreen({ navigation }) {
   const outlookOf = useOutlooks(now);
   const openTrip = useOpenTrip();
   const seeTrips = (view) => navigation.navigate('TripList', view && { view });
+  const seeProfile = () => navigation.navigate('Profile');
 
   const active = activeTripOf(trips, member.id);
   const others = trips.filter((trip) => trip !== active);
   const shown = inBoardOrder(others, (trip) => outlookOf(trip).alert).slice(0, SHOWN_TRIPS);
+  // With no trip of one's own under way, as in an office, the open trips are what this tab is for.
+  const doTripsLead = !active && shown.some(isOpen);
   const hasNewTripButton = isOffice(member) && trips.length > 0;
 
   return (
-    <Screen header={<Greeting name={member.full_name} now={now} onSeeTrips={seeTrips} />}>
+    <Screen header={<Greeting name={member.full_name} now={now} onSeeProfile={seeProfile} onSeeTrips={seeTrips} />}>
       <Scroller canRefresh hasFloatingButton={hasNewTripButton}>
         {trips.length > 0 ? <HomeTiles trips={trips} now={now} onSeeTrips={seeTrips} /> : <NoTrips />}
         {active && <ActiveTripBanner key={active.id} trip={active} outlook={outlookOf(active)} onOpen={openTrip} />}
-        <NextExpirations />
+        {!doTripsLead && <NextExpirations />}
         {shown.length > 0 && (
           <View style={tw`-mb-2 flex-row items-center justify-between`}>
             <Text variant="heading" role="heading">
@@ -52,6 +56,7 @@ export default function HomeScreen({ navigation }) {
         {shown.map((trip) => (
           <TripCard key={trip.id} trip={trip} outlook={outlookOf(trip)} onOpen={openTrip} />
         ))}
+        {doTripsLead && <NextExpirations />}
         <PasskeyOffer />
       </Scroller>
       {hasNewTripButton && (

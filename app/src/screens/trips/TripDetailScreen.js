@@ -51,7 +51,7 @@ function TripDetailScreen({ trip, navigation }) {
             <TimelineStop key={stop.id} trip={trip} stop={stop} isNext={stop === next?.stop} />
           ))}
         </Card>
-        {deferredTrip && !isDelivered && <TripDocuments trip={deferredTrip} />}
+        {!isDelivered && <TripDocuments trip={deferredTrip} />}
         <BelowTheFold>
           <TripSections trip={deferredTrip} />
         </BelowTheFold>

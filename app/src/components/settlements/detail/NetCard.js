@@ -25,7 +25,7 @@ const PROGRESS = {
 const paymentOf = ({ paid_on, reference }) => [`Paid ${formatDay(paid_on)}`, reference].filter(Boolean).join(' · ');
 
 function arithmeticOf({ gross, deductions, net }) {
-  const sum = `${formatMoney(gross)} − ${formatMoney(deductions)}`;
+  const sum = `${formatMoney(gross)} gross − ${formatMoney(deductions)} deductions`;
   if (!isNegative(net)) return sum;
   return `${sum}\nNothing is due. ${formatMoney(negateMoney(net))} carries to the next settlement.`;
 }

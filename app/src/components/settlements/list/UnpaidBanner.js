@@ -9,10 +9,10 @@ import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 
 /** What a driver has earned and not yet been paid, and what it is made of. It needs a connection. */
-export default function UnpaidBanner({ driverId }) {
+export default function UnpaidBanner({ driverId, isOnlyIfOwed }) {
   const navigation = useNavigation();
   const { data, error } = useServerData(`/members/${driverId}/balances`, { topics: BALANCE_TOPICS });
-  if (error && !data) return null;
+  if ((error && !data) || (isOnlyIfOwed && (!data || data.unpaid.total === '0.00'))) return null;
   const { unpaid } = data ?? {};
   const parts = {
     Issued: unpaid?.in_settlements,

@@ -4,8 +4,8 @@ import { formatMoney } from '#rules/money';
 import { totalDue } from '#rules/settlementList';
 import { tw } from '../../../styles/theme';
 import { useAction } from '../../../utils/useAction';
+import ButtonBar from '../../common/ButtonBar';
 import Text from '../../common/Text';
-import ButtonBar from '../ButtonBar';
 import { confirmStep } from '../confirmStep';
 import PaymentSheet from '../PaymentSheet';
 

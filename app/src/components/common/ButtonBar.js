@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { tw } from '../../styles/theme';
-import Button from '../common/Button';
+import Button from './Button';
 
 /** Buttons side by side, each a Button's props and its `action`. The first is the main one, and sits under the thumb. */
 export default function ButtonBar({ buttons }) {
