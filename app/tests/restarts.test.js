@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
+import { platform } from '../src/services/platform';
 import { pushGateway } from '../src/services/reminders/pushGateway';
 import { syncReminders } from '../src/services/reminders/reminderScheduler';
 import { storage } from '../src/services/storage';
@@ -24,4 +26,21 @@ test('reminders from before the app started are set again, once, since a forced 
   await syncReminders(workspace, expirations);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(3);
   expect(await pushGateway.pending()).toHaveLength(3);
+});
+
+test('a change of network wakes the app, and a repeated report of the same one does not', () => {
+  const wake = jest.fn();
+  const stop = platform.onWake(wake);
+  const [report] = addNetworkStateListener.mock.lastCall;
+  const wakesAfter = (type, isInternetReachable) => {
+    report({ type, isInternetReachable });
+    return wake.mock.calls.length;
+  };
+
+  expect(wakesAfter('CELLULAR', true)).toBe(1);
+  expect(wakesAfter('CELLULAR', true)).toBe(1);
+  expect(wakesAfter('CELLULAR', false)).toBe(2);
+  expect(wakesAfter('CELLULAR', true)).toBe(3);
+  expect(wakesAfter('WIFI', true)).toBe(4);
+  stop();
 });

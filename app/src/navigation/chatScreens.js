@@ -1,10 +1,8 @@
 import ChatListScreen from '../screens/chat/ChatListScreen';
 import ConversationScreen from '../screens/chat/ConversationScreen';
-import PasskeysScreen from '../screens/passkeys/PasskeysScreen';
 import { useUnreadTotal } from '../store/chat/conversationHooks';
 
 export const chatScreens = [
   { name: 'Chat', path: 'chat', component: ChatListScreen, tab: { icon: 'message-text', useBadge: useUnreadTotal } },
   { name: 'Conversation', path: 'chat/:id', component: ConversationScreen },
-  { name: 'Passkeys', path: 'passkeys', component: PasskeysScreen },
 ];

@@ -7,6 +7,7 @@ import ItemEditorScreen from '../screens/driverPay/ItemEditorScreen';
 import ItemListScreen from '../screens/driverPay/ItemListScreen';
 import MovementsScreen from '../screens/driverPay/MovementsScreen';
 import RecurringEditorScreen from '../screens/driverPay/RecurringEditorScreen';
+import YearSummaryScreen from '../screens/statements/YearSummaryScreen';
 
 export const driverPayScreens = [
   { name: 'Drivers', path: 'drivers', component: DriversScreen, isFor: isOffice },
@@ -19,6 +20,7 @@ export const driverPayScreens = [
     component: RecurringEditorScreen,
     isFor: isAdmin,
   },
+  { name: 'YearSummary', path: 'year-summary/:id', component: YearSummaryScreen },
   { name: 'ItemList', path: 'items', component: ItemListScreen },
   { name: 'ItemDetail', path: 'items/:id', component: ItemDetailScreen },
   { name: 'ClaimEditor', path: 'trips/:tripId/claim', component: ClaimEditorScreen, isFor: isDriver },

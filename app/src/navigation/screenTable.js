@@ -1,7 +1,6 @@
 import { chatScreens } from './chatScreens';
 import { documentScreens } from './documentScreens';
 import { driverPayScreens } from './driverPayScreens';
-import { importScreens } from './importScreens';
 import { moreScreens } from './moreScreens';
 import { planningScreens } from './planningScreens';
 import { settlementScreens } from './settlementScreens';
@@ -16,7 +15,7 @@ const SCREEN_TABLE = [
   ...planningScreens,
   ...settlementScreens,
   ...driverPayScreens,
-  ...importScreens,
+
   ...chatScreens,
   ...documentScreens,
   ...moreScreens,

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { dayOf } from '#rules/days';
 import { listExpirations } from '#rules/expirations';
 import { pick } from '#rules/objects';
-import { useNow } from '../utils/useNow';
 import { client } from './client';
 import { useMember } from './sessionHooks';
 
@@ -20,5 +18,3 @@ export function useExpirations() {
   const fleet = useFleet();
   return useMemo(() => listExpirations(member, fleet), [member, fleet]);
 }
-
-export const useToday = () => dayOf(new Date(useNow()));

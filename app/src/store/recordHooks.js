@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { Refusal } from '#rules/Refusal';
 import { isDriver } from '#rules/roles';
 import { compareNames } from '#rules/sorting';
 import { client } from './client';
 import { useServerData } from './serverHooks';
+import { useHasSynced } from './sessionHooks';
 
 export const useCachedRecord = (name, id) => useStore(client.stores.records, (records) => records[name][id]);
 
@@ -22,6 +24,13 @@ export function useRecord(name, id) {
     gcTime: 0,
   });
   return { data: cached ?? (error?.status === 404 ? undefined : data), error, refetch };
+}
+
+/** A member, truck or trailer, as `{ data, error }`. All are cached, so one that is missing after a sync is not found. */
+export function useCompanyRecord(name, id) {
+  const data = useCachedRecord(name, id);
+  const hasSynced = useHasSynced();
+  return { data, error: hasSynced && !data ? new Refusal('not_found') : null };
 }
 
 const byText = (field) => (left, right) => compareNames(left[field], right[field]);

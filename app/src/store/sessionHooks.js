@@ -3,7 +3,7 @@ import { client } from './client';
 
 // Signed-in screens draw once more as the user signs out, and must not trip over a missing member then.
 const NO_MEMBER = { id: null, full_name: '', roles: [] };
-const NO_COMPANY = { name: '' };
+const NO_COMPANY = { name: '', pay_week_starts_on: 1 };
 
 export const useSession = (select) => useStore(client.stores.session, select);
 export const useMember = () => useSession(({ identity }) => identity?.member ?? NO_MEMBER);

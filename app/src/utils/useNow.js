@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { dayOf } from '#rules/days';
 import { platform } from '../services/platform';
 
 /** The current instant, refreshed twice a minute. */
@@ -10,3 +11,5 @@ export function useNow() {
   }, []);
   return now;
 }
+
+export const useToday = () => dayOf(useNow());

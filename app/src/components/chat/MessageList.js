@@ -4,7 +4,7 @@ import { readBy } from '#rules/chat';
 import { dayOf } from '#rules/days';
 import { useMember } from '../../store/sessionHooks';
 import { softShadow, tw } from '../../styles/theme';
-import { useNow } from '../../utils/useNow';
+import { useToday } from '../../utils/useNow';
 import IconButton from '../common/IconButton';
 import List from '../common/List';
 import Notice from '../common/Notice';
@@ -28,7 +28,7 @@ function Missing({ what, error, refetch }) {
 /** The list is inverted: it opens at the latest message, and its end is the earliest one loaded. */
 export default function MessageList({ conversation, messages, latest, newer, earlier }) {
   const member = useMember();
-  const today = dayOf(useNow());
+  const today = useToday();
   const list = useRef(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const latestFirst = useMemo(() => [...messages].reverse(), [messages]);

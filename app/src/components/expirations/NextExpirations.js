@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useExpirations, useToday } from '../../store/expirationHooks';
+import { useExpirations } from '../../store/expirationHooks';
 import { tw } from '../../styles/theme';
+import { useToday } from '../../utils/useNow';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ExpirationRow from './ExpirationRow';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { formatAppointment } from '#rules/stops';
 import { tw } from '../../styles/theme';
-import GreenBanner from '../banner/GreenBanner';
 import Button from '../common/Button';
+import GreenBanner from '../common/GreenBanner';
 import Icon from '../common/Icon';
 import Pill from '../common/Pill';
 import Text from '../common/Text';

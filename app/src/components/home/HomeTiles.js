@@ -1,10 +1,9 @@
-import { dayOf } from '#rules/days';
 import { formatCount, formatMoney, sumMoney } from '#rules/money';
-import { payWeekOf } from '#rules/payWeek';
 import { isDriver, isOffice } from '#rules/roles';
 import { isUnassigned } from '#rules/tripSearch';
 import { useDrivers } from '../../store/recordHooks';
-import { useCompany, useMember } from '../../store/sessionHooks';
+import { useMember } from '../../store/sessionHooks';
+import { usePayWeeks } from '../../utils/usePayWeeks';
 import StatTiles from '../common/StatTiles';
 
 function ownWeekTiles(trips, { period_start }) {
@@ -33,12 +32,12 @@ function fleetTiles(trips, onSeeTrips) {
 }
 
 /** A driver's own pay week, or the state of the fleet for someone who dispatches others. */
-export default function HomeTiles({ trips, now, onSeeTrips }) {
+export default function HomeTiles({ trips, onSeeTrips }) {
   const member = useMember();
-  const { pay_week_starts_on = 1 } = useCompany();
+  const { thisWeek } = usePayWeeks();
   const hasOtherDrivers = useDrivers().some(({ id }) => id !== member.id);
   const runsFleet = isOffice(member) && (hasOtherDrivers || !isDriver(member));
   const ownTrips = trips.filter((trip) => trip.driver_id === member.id);
-  const week = payWeekOf(dayOf(new Date(now)), pay_week_starts_on);
-  return <StatTiles isRaised tiles={runsFleet ? fleetTiles(trips, onSeeTrips) : ownWeekTiles(ownTrips, week)} />;
+
+  return <StatTiles isRaised tiles={runsFleet ? fleetTiles(trips, onSeeTrips) : ownWeekTiles(ownTrips, thisWeek)} />;
 }

@@ -6,7 +6,8 @@ import { readableColumn, tw } from '../../styles/theme';
 import Chips from '../common/Chips';
 import List from '../common/List';
 import Notice from '../common/Notice';
-import AssignSheet from './AssignSheet';
+import ChoiceSheet from '../forms/ChoiceSheet';
+import { useDriverOptions } from '../forms/useDriverOptions';
 import DriverShareCard from './DriverShareCard';
 import ImportRowCard, { ROW_STATES } from './ImportRowCard';
 import ImportSteps from './ImportSteps';
@@ -29,6 +30,7 @@ const keyOf = (entry, index) => (entry.line ? String(index) : (entry.driver_id ?
 
 export default function PreviewStep({ draft }) {
   const { preview, review, choices, choose } = draft;
+  const drivers = useDriverOptions();
   const [view, setView] = useState('totals');
   const [{ open, row, holder }, setSheet] = useState({});
   const showSheet = (details) => setSheet((before) => ({ ...before, ...details }));
@@ -88,7 +90,8 @@ export default function PreviewStep({ draft }) {
           onClose={closeSheet}
         />
       )}
-      <AssignSheet
+      <ChoiceSheet
+        options={drivers}
         visible={open === 'drivers'}
         title="Whose is this?"
         value={choices.assignments[holder]}

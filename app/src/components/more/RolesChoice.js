@@ -1,3 +1,4 @@
+import { toggled } from '#rules/imports/importReview';
 import { ROLE_LABELS, ROLES } from '#rules/roles';
 import OptionRow from '../common/OptionRow';
 import Labelled from '../forms/Labelled';
@@ -9,7 +10,7 @@ const DUTIES = {
 };
 
 export default function RolesChoice({ label, value, onChange, error }) {
-  const toggle = (role) => onChange(value.includes(role) ? value.filter((held) => held !== role) : [...value, role]);
+  const toggle = (role) => onChange(toggled(value, role));
   return (
     <Labelled label={label} error={error}>
       {ROLES.map((role) => (

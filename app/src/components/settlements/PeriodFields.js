@@ -1,21 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { dayOf } from '#rules/days';
-import { lastCompletePayWeek, payWeekOf } from '#rules/payWeek';
-import { useCompany } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 import { useIsWide } from '../../utils/useIsWide';
-import { useNow } from '../../utils/useNow';
+import { usePayWeeks } from '../../utils/usePayWeeks';
 import Chips from '../common/Chips';
 import DateBox from '../forms/DateBox';
 import Field from '../forms/Field';
-
-export function usePayWeeks() {
-  const { pay_week_starts_on = 1 } = useCompany();
-  const today = dayOf(new Date(useNow()));
-  const weekOf = (day) => payWeekOf(day, pay_week_starts_on);
-  return { lastWeek: lastCompletePayWeek(today, pay_week_starts_on), thisWeek: weekOf(today), weekOf };
-}
 
 /** A form's `period_start` and `period_end`, with the two usual weeks a tap away. */
 export default function PeriodFields({ form, fault }) {

@@ -1,14 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { dayOf } from '#rules/days';
 import { exportPeriods } from '#rules/exportPeriods';
 import { isOffice } from '#rules/roles';
 import { EXPORT_ROWS, periodExportSchema } from '#rules/schemas/statementSchemas';
 import { periodFilename } from '#rules/statementNames';
 import { shareDownload } from '../../services/sharing';
 import { client } from '../../store/client';
-import { useDrivers } from '../../store/recordHooks';
 import { useCompany, useMember } from '../../store/sessionHooks';
-import { useNow } from '../../utils/useNow';
+import { useToday } from '../../utils/useNow';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import Chips from '../common/Chips';
 import Sheet from '../common/Sheet';
@@ -17,13 +15,14 @@ import DateBox from '../forms/DateBox';
 import Field from '../forms/Field';
 import Select from '../forms/Select';
 import SubmitBar from '../forms/SubmitBar';
+import { useDriverOptions } from '../forms/useDriverOptions';
 
 const ROW_OPTIONS = Object.entries(EXPORT_ROWS).map(([value, label]) => ({ value, label }));
 
 export default function PeriodExportSheet({ visible, onClose }) {
   const member = useMember();
-  const drivers = useDrivers().map(({ id, full_name }) => ({ value: id, label: full_name }));
-  const periods = exportPeriods(dayOf(new Date(useNow())), useCompany().pay_week_starts_on ?? 1);
+  const drivers = useDriverOptions();
+  const periods = exportPeriods(useToday(), useCompany().pay_week_starts_on);
   const form = useSchemaForm({
     schema: periodExportSchema,
     defaultValues: { ...periods['Last pay week'], by: 'settlement', driver_id: null },

@@ -1,15 +1,9 @@
 import { useState } from 'react';
-import { useFormState, get } from 'react-hook-form';
 import { tw } from '../../styles/theme';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-
-/** Whether any of a form's fields has an error. */
-export function useHasError(form, names) {
-  const { errors } = useFormState({ control: form.control, name: names });
-  return names.some((name) => get(errors, name));
-}
+import { useHasError } from './useHasError';
 
 /** Fields that most trips do without. They show from the start if one is filled in, and whenever one has an error. */
 export default function Disclosure({ form, names, title, children }) {

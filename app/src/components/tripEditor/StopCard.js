@@ -7,11 +7,12 @@ import Card from '../common/Card';
 import ChipChoice from '../forms/ChipChoice';
 import DateBox from '../forms/DateBox';
 import Field from '../forms/Field';
-import Disclosure, { useHasError } from './Disclosure';
+import Disclosure from './Disclosure';
 import PlaceField from './PlaceField';
 import StopHeader from './StopHeader';
 import { STOP_TYPE_OPTIONS } from './stopTypeOptions';
 import { useGazetteer } from './useGazetteer';
+import { useHasError } from './useHasError';
 import WindowFields from './WindowFields';
 
 export default function StopCard({ form, index, recents, startsOpen, ...header }) {

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { useDrivers } from '../../store/recordHooks';
 import { tw } from '../../styles/theme';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
 import DateBox from '../forms/DateBox';
 import Select from '../forms/Select';
+import { useDriverOptions } from '../forms/useDriverOptions';
 
 export const NO_NARROWING = { driver_id: null, from: null, to: null };
 
 /** Changes apply at once, to the list behind the sheet. */
 export default function TripFilterSheet({ visible, onClose, value, onChange, canChooseDriver, faultAt }) {
-  const drivers = useDrivers().map(({ id, full_name }) => ({ value: id, label: full_name }));
+  const drivers = useDriverOptions();
   const bind = (name) => ({
     value: value[name],
     error: faultAt(name),

@@ -1,3 +1,4 @@
+import { toggled } from '#rules/imports/importReview';
 import { IMPORT_KINDS } from '#rules/imports/importTerms';
 import { KIND_LABELS } from '#rules/items';
 import { client } from '../../store/client';
@@ -14,8 +15,7 @@ export default function ChargedKinds({ driver }) {
   const { data, error, refetch } = useServerData(path);
   const charged = data?.kinds ?? IMPORT_KINDS;
   const [toggle, isSaving] = useAction(async (kind) => {
-    const kinds = charged.includes(kind) ? charged.filter((other) => other !== kind) : [...charged, kind];
-    await client.workspace.api.put(path, { kinds });
+    await client.workspace.api.put(path, { kinds: toggled(charged, kind) });
     await refetch();
   });
   return (

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { dayOf } from '#rules/days';
 import { isOffice, ROLE_LABELS } from '#rules/roles';
 import ConversationRow from '../../components/chat/ConversationRow';
 import OfficeReadsNote from '../../components/chat/OfficeReadsNote';
@@ -14,7 +13,7 @@ import { useCollection, useMembers } from '../../store/recordHooks';
 import { useHasSynced, useMember } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 import { useAction } from '../../utils/useAction';
-import { useNow } from '../../utils/useNow';
+import { useToday } from '../../utils/useNow';
 
 const asOption = ({ id, full_name, roles }) => ({
   value: id,
@@ -31,7 +30,7 @@ export default function ChatListScreen({ navigation }) {
     [everyConversation],
   );
   const hasSynced = useHasSynced();
-  const today = dayOf(useNow());
+  const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
   const [writeTo] = useAction(async (otherId) =>
     navigation.navigate('Conversation', { id: await directConversationId(member.id, otherId) }),

@@ -7,6 +7,7 @@ import { useConversationHeading } from '../../components/chat/useConversationHea
 import BlankSlate from '../../components/common/BlankSlate';
 import Notice from '../../components/common/Notice';
 import Pending from '../../components/common/Pending';
+import PendingScreen from '../../components/common/PendingScreen';
 import Screen from '../../components/common/Screen';
 import { useConversation } from '../../store/chat/conversationHooks';
 import { useMessages } from '../../store/chat/useMessages';
@@ -56,9 +57,5 @@ export default function ConversationScreen({ navigation, route }) {
   const { data: conversation, ...pending } = useConversation(route.params.id);
   if (conversation)
     return <OpenConversation key={conversation.id} conversation={conversation} navigation={navigation} />;
-  return (
-    <Screen title="Chat">
-      <Pending {...pending} />
-    </Screen>
-  );
+  return <PendingScreen title="Chat" {...pending} />;
 }

@@ -12,10 +12,11 @@ import DocumentRow from '../../components/documents/DocumentRow';
 import { useNewPages } from '../../components/documents/useNewPages';
 import WaitingUploads from '../../components/documents/WaitingUploads';
 import FileSourceSheet from '../../components/files/FileSourceSheet';
-import { useFleet, useToday } from '../../store/expirationHooks';
+import { useFleet } from '../../store/expirationHooks';
 import { useCollection } from '../../store/recordHooks';
 import { useHasSynced, useIsOffline } from '../../store/sessionHooks';
 import { readableColumn, tw } from '../../styles/theme';
+import { useToday } from '../../utils/useNow';
 
 const FILTERS = [
   { value: null, label: 'All' },

@@ -5,9 +5,10 @@ import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
 import ExpirationRow from '../../components/expirations/ExpirationRow';
 import NotificationsOffBanner from '../../components/expirations/NotificationsOffBanner';
-import { useExpirations, useToday } from '../../store/expirationHooks';
+import { useExpirations } from '../../store/expirationHooks';
 import { useReminderSettings } from '../../store/reminders';
 import { useHasSynced } from '../../store/sessionHooks';
+import { useToday } from '../../utils/useNow';
 
 export default function ExpirationsScreen({ navigation }) {
   const expirations = useExpirations();

@@ -7,8 +7,8 @@ import FileStep from '../../components/imports/FileStep';
 import ImportProgress from '../../components/imports/ImportProgress';
 import PreviewStep from '../../components/imports/PreviewStep';
 import SavedStep from '../../components/imports/SavedStep';
+import { useImportDraft } from '../../components/imports/useImportDraft';
 import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
-import { useImportDraft } from './useImportDraft';
 
 const DISCARD = {
   title: 'Discard this import?',

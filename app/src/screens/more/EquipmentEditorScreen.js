@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { Refusal } from '#rules/Refusal';
 import { trailerSchema, truckSchema } from '#rules/schemas/equipmentSchemas';
 import { hasWrongCheckDigit } from '#rules/vin';
 import Button from '../../components/common/Button';
@@ -11,8 +10,7 @@ import Field from '../../components/forms/Field';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import { client } from '../../store/client';
-import { useCachedRecord } from '../../store/recordHooks';
-import { useHasSynced } from '../../store/sessionHooks';
+import { useCompanyRecord } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
 import { useAction } from '../../utils/useAction';
 import { useNewId } from '../../utils/useNewId';
@@ -54,15 +52,8 @@ function EquipmentForm({ kind, unit, navigation }) {
   });
   const [retire, isRetiring] = useAction(async () => {
     const message = 'It leaves the lists and reminders. Past trips keep it.';
-    if (
-      !(await askToConfirm({
-        title: `Retire unit ${unit.unit}?`,
-        message,
-        confirmLabel: 'Retire',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const question = { title: `Retire unit ${unit.unit}?`, message, confirmLabel: 'Retire', isDestructive: true };
+    if (!(await askToConfirm(question))) return;
     await send({ active: false });
     navigation.goBack();
   });
@@ -93,9 +84,7 @@ function EquipmentForm({ kind, unit, navigation }) {
 
 export default function EquipmentEditorScreen({ route: { params }, navigation }) {
   const kind = params.kind === 'trailer' ? 'trailer' : 'truck';
-  const unit = useCachedRecord(`${kind}s`, params.id);
-  const hasSynced = useHasSynced();
-  if (params.id && !unit)
-    return <PendingScreen title="Equipment" error={hasSynced ? new Refusal('not_found') : null} />;
+  const { data: unit, error } = useCompanyRecord(`${kind}s`, params.id);
+  if (params.id && !unit) return <PendingScreen title="Equipment" error={error} />;
   return <EquipmentForm kind={kind} unit={unit} navigation={navigation} />;
 }

@@ -6,12 +6,13 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Chips from '../../components/common/Chips';
 import List from '../../components/common/List';
+import Pending from '../../components/common/Pending';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import RecordSheet from '../../components/more/RecordSheet';
 import { useRecordSheet } from '../../components/more/useRecordSheet';
 import { useEquipment } from '../../store/recordHooks';
-import { useMember } from '../../store/sessionHooks';
+import { useHasSynced, useMember } from '../../store/sessionHooks';
 
 const KINDS = [
   { value: 'truck', label: 'Trucks' },
@@ -32,25 +33,26 @@ const factsOf = ({ vin, plate, plate_state, registration_expiry, inspection_expi
 export default function EquipmentScreen({ route, navigation }) {
   const [kind, setKind] = useState(route.params?.kind === 'trailer' ? 'trailer' : 'truck');
   const units = useEquipment(`${kind}s`);
+  const hasSynced = useHasSynced();
   const canEdit = isAdmin(useMember());
   const { record, show, sheet } = useRecordSheet(units, route.params?.id);
   const icon = kind === 'truck' ? 'truck' : 'truck-trailer';
   const edit = (id) => navigation.navigate('EquipmentEditor', { kind, id });
+
+  const none = (
+    <BlankSlate
+      icon={icon}
+      title={`No ${kind}s yet`}
+      hint={canEdit ? 'Add one to put it on trips and be reminded of its renewals.' : 'A company admin adds them.'}
+    />
+  );
 
   return (
     <Screen title="Equipment" footer={canEdit && <Button isLarge icon="plus" title={`Add ${kind}`} onPress={edit} />}>
       <List
         data={units}
         ListHeaderComponent={<Chips label="Kind" options={KINDS} value={kind} onChange={setKind} />}
-        ListEmptyComponent={
-          <BlankSlate
-            icon={icon}
-            title={`No ${kind}s yet`}
-            hint={
-              canEdit ? 'Add one to put it on trips and be reminded of its renewals.' : 'A company admin adds them.'
-            }
-          />
-        }
+        ListEmptyComponent={hasSynced ? none : <Pending />}
         renderItem={({ item }) => (
           <Card isFlush>
             <Row

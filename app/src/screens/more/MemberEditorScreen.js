@@ -1,4 +1,3 @@
-import { Refusal } from '#rules/Refusal';
 import { isDriver } from '#rules/roles';
 import { memberEditSchema } from '#rules/schemas/companySchemas';
 import Button from '../../components/common/Button';
@@ -10,8 +9,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import ProfileFields from '../../components/more/ProfileFields';
 import RolesChoice from '../../components/more/RolesChoice';
 import { client } from '../../store/client';
-import { useCachedRecord } from '../../store/recordHooks';
-import { useHasSynced } from '../../store/sessionHooks';
+import { useCompanyRecord } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
 import { useAction } from '../../utils/useAction';
 import { useRecordForm } from '../../utils/useRecordForm';
@@ -55,8 +53,7 @@ function MemberForm({ member, navigation }) {
 }
 
 export default function MemberEditorScreen({ route, navigation }) {
-  const member = useCachedRecord('members', route.params.id);
-  const hasSynced = useHasSynced();
-  if (!member) return <PendingScreen title="Member" error={hasSynced ? new Refusal('not_found') : null} />;
+  const { data: member, error } = useCompanyRecord('members', route.params.id);
+  if (!member) return <PendingScreen title="Member" error={error} />;
   return <MemberForm member={member} navigation={navigation} />;
 }

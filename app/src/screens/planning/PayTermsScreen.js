@@ -1,10 +1,8 @@
 import PendingScreen from '../../components/common/PendingScreen';
 import PayTermsForm from '../../components/tripPay/PayTermsForm';
-import { useCachedRecord } from '../../store/recordHooks';
-import { useHasSynced } from '../../store/sessionHooks';
+import { useCompanyRecord } from '../../store/recordHooks';
 
 export default function PayTermsScreen({ route }) {
-  const driver = useCachedRecord('members', route.params.id);
-  const error = useHasSynced() ? { status: 404 } : undefined;
+  const { data: driver, error } = useCompanyRecord('members', route.params.id);
   return driver ? <PayTermsForm key={driver.id} driver={driver} /> : <PendingScreen title="Pay terms" error={error} />;
 }

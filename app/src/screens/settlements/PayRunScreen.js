@@ -16,11 +16,12 @@ import PayRunSummary from '../../components/settlements/payRun/PayRunSummary';
 import SelectionBar from '../../components/settlements/payRun/SelectionBar';
 import { usePayRunSelection } from '../../components/settlements/payRun/usePayRunSelection';
 import { periodFaults } from '../../components/settlements/periodFaults';
-import PeriodFields, { usePayWeeks } from '../../components/settlements/PeriodFields';
+import PeriodFields from '../../components/settlements/PeriodFields';
 import { saveMany, useSettlements } from '../../store/settlementHooks';
 import { tw } from '../../styles/theme';
 import { showDone } from '../../utils/toasts';
 import { useIsWide } from '../../utils/useIsWide';
+import { usePayWeeks } from '../../utils/usePayWeeks';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 
 const HINT = 'Draft all makes a settlement for every driver with anything waiting. Running it twice changes nothing.';

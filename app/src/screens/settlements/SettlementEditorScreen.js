@@ -8,6 +8,7 @@ import PendingScreen from '../../components/common/PendingScreen';
 import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
 import Select from '../../components/forms/Select';
+import { useDriverOptions } from '../../components/forms/useDriverOptions';
 import DisputeCard from '../../components/settlements/detail/DisputeCard';
 import ItemTicks from '../../components/settlements/editor/ItemTicks';
 import LineSheet from '../../components/settlements/editor/LineSheet';
@@ -17,7 +18,6 @@ import { useSettlementEditor } from '../../components/settlements/editor/useSett
 import FlagNotice from '../../components/settlements/FlagNotice';
 import PeriodFields from '../../components/settlements/PeriodFields';
 import TotalsLine from '../../components/settlements/TotalsLine';
-import { usePayeeOptions } from '../../components/settlements/usePayeeOptions';
 import { platform } from '../../services/platform';
 import { useRecord } from '../../store/recordHooks';
 import { useHasSynced } from '../../store/sessionHooks';
@@ -49,7 +49,7 @@ function Lines({ editor: { isAskable, periodFault, candidates, sheet, tick }, di
 }
 
 function Editor({ settlement, driverId, day }) {
-  const payees = usePayeeOptions();
+  const payees = useDriverOptions();
   const editor = useSettlementEditor(settlement, {
     driverId: driverId ?? (payees.length === 1 ? payees[0].value : null),
     day,

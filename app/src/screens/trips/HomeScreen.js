@@ -42,7 +42,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen header={<Greeting name={member.full_name} now={now} onSeeProfile={seeProfile} onSeeTrips={seeTrips} />}>
       <Scroller canRefresh hasFloatingButton={hasNewTripButton}>
-        {trips.length > 0 ? <HomeTiles trips={trips} now={now} onSeeTrips={seeTrips} /> : <NoTrips />}
+        {trips.length > 0 ? <HomeTiles trips={trips} onSeeTrips={seeTrips} /> : <NoTrips />}
         {active && <ActiveTripBanner key={active.id} trip={active} outlook={outlookOf(active)} onOpen={openTrip} />}
         {!doTripsLead && <NextExpirations />}
         {shown.length > 0 && (

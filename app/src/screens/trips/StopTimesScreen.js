@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Refusal } from '#rules/Refusal';
 import { wallTimesSchema } from '#rules/schemas/trackingSchemas';
 import { TAP_FIELDS, TAP_LABELS } from '#rules/tracking';
 import { formatInZone, fromWallTime, toWallTime } from '#rules/zones';
@@ -47,7 +48,7 @@ function StopTimesForm({ trip, stop, onSaved }) {
 function StopTimesScreen({ trip, route, navigation }) {
   const stop = trip.stops.find(({ id }) => id === route.params.stopId);
   if (stop?.arrived_at) return <StopTimesForm trip={trip} stop={stop} onSaved={navigation.goBack} />;
-  return <PendingScreen title="Correct times" error={{ status: 404 }} />;
+  return <PendingScreen title="Correct times" error={new Refusal('not_found')} />;
 }
 
 export default withRouteTrip(StopTimesScreen);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { toggled } from '#rules/imports/importReview';
 import { disputeSchema } from '#rules/schemas/settlementSchemas';
 import { settlementLines } from '#rules/settlementChanges';
 import { actOn } from '../../../store/settlementHooks';
@@ -15,7 +16,7 @@ import ShowMore from '../ShowMore';
 import TickRow from '../TickRow';
 
 function LinePicker({ settlement, value: ids, onChange, label, error }) {
-  const toggle = (id) => onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+  const toggle = (id) => onChange(toggled(ids, id));
   return (
     <Labelled label={label} error={error}>
       <View style={tw`-mx-4`}>

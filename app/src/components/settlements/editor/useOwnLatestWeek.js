@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useMember } from '../../../store/sessionHooks';
-import { usePayWeeks } from '../PeriodFields';
+import { usePayWeeks } from '../../../utils/usePayWeeks';
 
 /**
  * An owner-operator settles a trip once it is delivered, not when the week closes. If their new settlement opens on a

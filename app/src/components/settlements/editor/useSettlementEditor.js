@@ -9,9 +9,9 @@ import { client } from '../../../store/client';
 import { useCachedRecord } from '../../../store/recordHooks';
 import { useServerData } from '../../../store/serverHooks';
 import { useNewId } from '../../../utils/useNewId';
+import { usePayWeeks } from '../../../utils/usePayWeeks';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { periodFaults } from '../periodFaults';
-import { usePayWeeks } from '../PeriodFields';
 import { useOwnLatestWeek } from './useOwnLatestWeek';
 
 const HEADING = ['driver_id', 'period_start', 'period_end'];

@@ -9,13 +9,13 @@ import Chips from '../../common/Chips';
 import Notice from '../../common/Notice';
 import Text from '../../common/Text';
 import ChoiceSheet from '../../forms/ChoiceSheet';
-import { usePayeeOptions } from '../usePayeeOptions';
+import { useDriverOptions } from '../../forms/useDriverOptions';
 
 const ALL_DRIVERS = { value: undefined, label: 'All drivers' };
 
 function DriverFilter({ value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const payees = usePayeeOptions();
+  const payees = useDriverOptions();
   if (payees.length < 2) return null;
   const { label } = payees.find((payee) => payee.value === value) ?? ALL_DRIVERS;
   return (

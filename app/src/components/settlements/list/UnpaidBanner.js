@@ -4,7 +4,7 @@ import { formatMoney, negateMoney, sumMoney } from '#rules/money';
 import { BALANCE_TOPICS } from '../../../store/ledgerHooks';
 import { useServerData } from '../../../store/serverHooks';
 import { tw } from '../../../styles/theme';
-import GreenBanner from '../../banner/GreenBanner';
+import GreenBanner from '../../common/GreenBanner';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { tw } from '../../styles/theme';
-import Card from '../common/Card';
+import Card from './Card';
 
 // Darker than the banner, not lighter, so that white text over them keeps its contrast.
 const CIRCLES = ['-top-12 -right-8 h-40 w-40', 'top-16 right-24 h-16 w-16', '-bottom-10 -left-6 h-28 w-28'];

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { isDriver } from '#rules/roles';
 import { useCollection, useDrivers } from '../../store/recordHooks';
 
-/** The drivers to choose among. Removed ones come last, since they can still be settled. */
-export function usePayeeOptions() {
+/** The drivers to choose among. Removed ones come last, since they still have trips, charges and pay. */
+export function useDriverOptions() {
   const drivers = useDrivers();
   const members = useCollection('members');
   return useMemo(
