@@ -46,8 +46,15 @@ test('a mistyped VIN warns, a changed form asks before leaving, and a double tap
   await button(page, 'Back').click();
   await confirm(page, 'Keep editing');
   await field(page, 'Unit number').fill('101');
+  let holdSave;
+  const slowSave = new Promise((resolve) => (holdSave = resolve));
+  await page.route('**/trucks', holdSave, { times: 1 });
   await button(page, 'Save').evaluate((save) => [save.click(), save.click()]);
+  await button(page, 'Back').click();
+  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await (await slowSave).continue();
   await expect(button(page, /Unit 101.*1M8GDM9AXKP042789/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   expect((await owner.get('/trucks')).items).toHaveLength(1);
 });
 

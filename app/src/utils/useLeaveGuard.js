@@ -19,7 +19,7 @@ export function useLeaveGuard(isChanged, mayLeave) {
 }
 
 /** Asks before leaving a changed form, unless it is the form's own save that leaves. */
-export function useFormGuard({ control, isSaving }, isEnabled = true) {
+export function useFormGuard({ control, isLeaving }, isEnabled = true) {
   const { isDirty } = useFormState({ control });
-  useLeaveGuard(isEnabled && isDirty, () => isSaving.current || askToDiscard());
+  useLeaveGuard(isEnabled && isDirty, () => isLeaving.current || askToDiscard());
 }

@@ -13,12 +13,12 @@ export function useRecordForm({ schema, record, save }) {
   return useSchemaForm({
     schema,
     defaultValues: opened,
-    async onSubmit(values) {
+    async onSubmit(values, leave) {
       const changed = Object.keys(values).filter(
         (name) => JSON.stringify(values[name]) !== JSON.stringify(opened[name]),
       );
       await save({ ...pick(values, changed), version: record.version });
-      navigation.goBack();
+      leave(navigation.goBack);
     },
   });
 }

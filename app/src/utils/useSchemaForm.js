@@ -1,14 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { dismissQuestion } from './askToConfirm';
 
 /**
  * A react-hook-form form, checked by the schema that the server uses. `onSubmit` gets the parsed values. If it throws,
- * the messages appear at their fields and what was typed stays.
+ * the messages appear at their fields and what was typed stays. It also gets `leave(navigate)`, for going on
+ * once it has saved with no question about the changes.
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const isSaving = useRef(false);
+  const isLeaving = useRef(false);
+  const isOnScreen = useRef(false);
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => {
+      isOnScreen.current = false;
+    };
+  }, []);
+
+  // Back may have been tapped during a slow save: its question is moot now, and if it was answered the screen is gone.
+  function leave(navigate) {
+    if (!isOnScreen.current) return;
+    isLeaving.current = true;
+    dismissQuestion();
+    navigate();
+  }
 
   function showRefusal({ fields = {}, message, code }) {
     const shownFields = Object.keys(fields).filter((name) => name && form.getValues(name) !== undefined);
@@ -21,7 +39,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     isSaving.current = true;
     await form.handleSubmit(async (values) => {
       try {
-        await onSubmit(values);
+        await onSubmit(values, leave);
       } catch (error) {
         showRefusal(error);
       }
@@ -29,5 +47,5 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     isSaving.current = false;
   }
 
-  return { ...form, submit, isSaving };
+  return { ...form, submit, isLeaving };
 }

@@ -33,11 +33,11 @@ export default function AssignmentForm({ trip }) {
   const form = useSchemaForm({
     schema: tripEditSchema,
     defaultValues: base,
-    async onSubmit(body) {
+    async onSubmit(body, leave) {
       const saved = await saveTripEdit(trip, body, form.getValues(), base);
       if (!saved) return;
       showDone(saved.driver_id ? `${trip.reference} is assigned.` : `${trip.reference} waits for a driver.`);
-      navigation.goBack();
+      leave(navigation.goBack);
     },
   });
   useFormGuard(form);

@@ -20,9 +20,9 @@ export default function DocumentForm({ pages, details, isForTrip, onSave, ...scr
   const form = useSchemaForm({
     schema: documentFormSchema,
     defaultValues: { storage_keys: [], ...details },
-    async onSubmit(values) {
+    async onSubmit(values, leave) {
       await onSave(values);
-      navigation.goBack();
+      leave(navigation.goBack);
     },
   });
 

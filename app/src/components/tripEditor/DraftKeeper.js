@@ -5,7 +5,7 @@ import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
  * Keeps what is typed on the device, against a crash or a reload, and asks before Back drops it. It is a component so
  * that the first keystroke does not redraw the form.
  */
-export default function DraftKeeper({ form: { subscribe, unsavedDraft, isSaving }, draft }) {
+export default function DraftKeeper({ form: { subscribe, unsavedDraft, isLeaving }, draft }) {
   const [isChanged, setIsChanged] = useState(() => unsavedDraft() !== null);
 
   const store = useEffectEvent(() => {
@@ -17,7 +17,7 @@ export default function DraftKeeper({ form: { subscribe, unsavedDraft, isSaving 
   useEffect(() => subscribe({ formState: { values: true }, callback: () => store() }), [subscribe]);
 
   useLeaveGuard(isChanged, async () => {
-    if (isSaving.current) return true;
+    if (isLeaving.current) return true;
     const isDiscarded = await askToDiscard();
     if (isDiscarded) await draft.drop();
     return isDiscarded;

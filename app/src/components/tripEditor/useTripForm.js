@@ -40,13 +40,12 @@ export function useTripForm({ trip, start, draft }) {
   const form = useSchemaForm({
     schema,
     defaultValues: start.values,
-    async onSubmit(body) {
+    async onSubmit(body, leave) {
       const saved = await (trip ? saveTripEdit(trip, body, form.getValues(), baseRef.current) : saveNew(body));
       if (!saved) return;
       isSaved.current = true;
       await draft.drop();
-      if (trip) navigation.popTo('TripDetail', { id });
-      else navigation.replace('TripDetail', { id });
+      leave(() => (trip ? navigation.popTo : navigation.replace)('TripDetail', { id }));
     },
   });
 

@@ -17,12 +17,12 @@ export default function PayTermsForm({ driver }) {
   const form = useSchemaForm({
     schema: payTermsSchema,
     defaultValues: typedFields(driver.pay_terms ?? { rate_type: 'per_mile' }, PAY_TERM_FIELDS),
-    async onSubmit(terms) {
+    async onSubmit(terms, leave) {
       const { api, cache } = client.workspace;
       // The reply holds only the terms. The member's next version follows over the socket.
       cache.put('members', [{ ...driver, pay_terms: await api.put(`/members/${driver.id}/pay-terms`, terms) }]);
       showDone('Pay terms saved.');
-      navigation.goBack();
+      leave(navigation.goBack);
     },
   });
   return (

@@ -18,10 +18,10 @@ export default function ClaimEditorScreen({ route, navigation }) {
   const form = useSchemaForm({
     schema: newClaimSchema,
     defaultValues: { id: useNewId(), trip_id, amount: '', memo: '', date: dayOf(new Date()), receipt_key: null },
-    async onSubmit(claim) {
+    async onSubmit(claim, leave) {
       await saveWithReceipt('post', '/claims', claim);
       showDone('Claim sent to the office');
-      navigation.goBack();
+      leave(navigation.goBack);
     },
   });
   return (

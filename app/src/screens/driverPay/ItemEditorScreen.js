@@ -17,7 +17,7 @@ function NewItem({ driverId, tripId, navigation }) {
   const form = useSchemaForm({
     schema: newItemSchema,
     defaultValues: { ...BLANK_ITEM, ...blankItemFields(kind), ...links, date: dayOf(new Date()) },
-    onSubmit: (item) => saveWithReceipt('post', '/items', item).then(() => navigation.goBack()),
+    onSubmit: (item, leave) => saveWithReceipt('post', '/items', item).then(() => leave(navigation.goBack)),
   });
   return <ItemForm form={form} title="New item" driverId={driverId} tripId={tripId} />;
 }

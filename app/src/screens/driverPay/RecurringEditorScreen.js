@@ -42,7 +42,8 @@ function NewRule({ driverId, navigation }) {
   const form = useSchemaForm({
     schema: newRecurringSchema,
     defaultValues: { id: useNewId(), driver_id: driverId, ...blankItemFields('insurance'), ...defaults },
-    onSubmit: (rule) => changeLedger((api) => api.post('/recurring-items', rule)).then(() => navigation.goBack()),
+    onSubmit: (rule, leave) =>
+      changeLedger((api) => api.post('/recurring-items', rule)).then(() => leave(navigation.goBack)),
   });
   return (
     <FormScreen form={form} title="New recurring item" subtitle={useMemberName(driverId)}>

@@ -19,12 +19,12 @@ function StopTimesForm({ trip, stop, onSaved }) {
   const form = useSchemaForm({
     schema: wallTimesSchema,
     defaultValues: shown,
-    async onSubmit(entered) {
+    async onSubmit(entered, leave) {
       // A time that was left alone keeps its seconds, and is not marked as corrected.
       const changed = Object.keys(shown).filter((field) => entered[field] !== shown[field]);
       const times = Object.fromEntries(changed.map((field) => [field, fromWallTime(entered[field], zone)]));
       if (changed.length > 0) await queueCorrection(trip, stop, times);
-      onSaved();
+      leave(onSaved);
     },
   });
   const zoneName = formatInZone(stop.arrived_at, zone, 'z');

@@ -58,7 +58,7 @@ export function useSettlementEditor(settlement, { driverId, day }) {
     [candidates.data, ticks, typed, isNew],
   );
 
-  async function save(values) {
+  async function save(values, leave) {
     if (periodFault) throw invalidFields(periodFault);
     if (!sheet) throw candidates.error ?? new Error('The lines are still loading. Try again in a moment.');
     if (sheet.fault) throw new Error(sheet.fault);
@@ -68,9 +68,9 @@ export function useSettlementEditor(settlement, { driverId, day }) {
         ? api.patch(`/settlements/${storedId}`, { ...body, version: seenVersion })
         : api.post('/settlements', { ...body, id: newId }),
     );
-    if (isNew) return navigation.replace('SettlementDetail', { id });
+    if (isNew) return leave(() => navigation.replace('SettlementDetail', { id }));
     setSeenVersion(version);
-    navigation.goBack();
+    leave(navigation.goBack);
   }
 
   const change = (name, value) => form.setValue(name, value, { shouldDirty: true });
