@@ -8,7 +8,7 @@ import { see, signOut, startAsOwnerOperator, tap } from './support/phone';
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
 jest.mock('../src/components/trips/TripProgress', () => jest.fn(() => null));
 // The passing of time redraws every open trip, which would blur the count of redraws below.
-jest.mock('../src/utils/useNow', () => ({ useNow: () => '2025-11-03T14:00:00.000Z' }));
+jest.mock('../src/utils/useNow', () => ({ useNow: () => '2025-11-03T14:00:00.000Z', useToday: () => '2025-11-03' }));
 
 const stop = (type, address) => ({
   type,
