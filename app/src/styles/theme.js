@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { create } from 'twrnc';
 
 export const palette = {
@@ -23,7 +24,7 @@ export const palette = {
   'grey-tint': '#E9ECEF',
 };
 
-export const tw = create({
+const tailwind = create({
   theme: {
     colors: { ...palette, black: '#000000', transparent: 'transparent' },
     fontFamily: { body: 'Mitr_400Regular', title: 'Mitr_500Medium' },
@@ -39,7 +40,20 @@ export const tw = create({
   },
 });
 
-export const softShadow = { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.1)' };
+// A browser turns a style from a StyleSheet into shared CSS classes, and any other into properties of each element.
+const shared = (style) => StyleSheet.create({ style }).style;
+const knownStyles = new Map();
+
+function styleOf(classes) {
+  if (!knownStyles.has(classes)) knownStyles.set(classes, shared(tailwind.style(classes)));
+  return knownStyles.get(classes);
+}
+
+/** The style for a string of Tailwind classes. `tw.style` takes several strings, and skips what is falsy. */
+export const tw = (strings, ...values) => styleOf(String.raw(strings, ...values));
+tw.style = (...classes) => styleOf(classes.filter(Boolean).join(' '));
+
+export const softShadow = shared({ boxShadow: '0 1px 4px rgba(0, 0, 0, 0.1)' });
 
 /** Keeps content a readable width in a desktop browser. */
 export const readableColumn = tw`w-full max-w-3xl self-center`;
