@@ -2,13 +2,12 @@ import { act } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import TripProgress from '../src/components/trips/TripProgress';
+import { platform } from '../src/services/platform';
 import { client } from '../src/store/client';
 import { see, signOut, startAsOwnerOperator, tap } from './support/phone';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
 jest.mock('../src/components/trips/TripProgress', () => jest.fn(() => null));
-// The passing of time redraws every open trip, which would blur the count of redraws below.
-jest.mock('../src/utils/useNow', () => ({ useNow: () => '2025-11-03T14:00:00.000Z', useToday: () => '2025-11-03' }));
 
 const stop = (type, address) => ({
   type,
@@ -50,10 +49,14 @@ test("a stop goes to the phone's map app, and its times to the share sheet", asy
 });
 
 test("one trip's update redraws one row of the board", async () => {
+  const clock = jest.spyOn(platform.clock, 'now').mockReturnValue('2025-11-03T14:00:50.000Z');
   const trips = [await addTrip('L-1'), await addTrip('L-2'), await addTrip('L-3')];
   for (const trip of trips) await tapOnServer(trip, 'arrive');
+  // Home stays drawn under the board, which opens in another minute.
+  clock.mockReturnValue('2025-11-03T14:01:10.000Z');
   await tap('All trips');
   await see('Cancelled');
+  await tapOnServer(trips[2], 'depart');
 
   TripProgress.mockClear();
   await tapOnServer(trips[1], 'depart');

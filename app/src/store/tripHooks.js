@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { toWholeMinute } from '#rules/detention';
 import { indexById } from '#rules/objects';
 import { isOpen } from '#rules/tracking';
 import { inBoardOrder, tripOutlook } from '#rules/tripProgress';
@@ -23,9 +22,8 @@ function outlookAt(trip, company, minute) {
 }
 
 /** A function from a trip to its outlook. An unchanged trip gets the same object, so its row is not drawn again. */
-export function useOutlooks(now) {
+export function useOutlooks(minute) {
   const company = useCompany();
-  const minute = toWholeMinute(now);
   return useCallback((trip) => outlookAt(trip, company, minute), [company, minute]);
 }
 
