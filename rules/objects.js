@@ -5,6 +5,9 @@ export const omit = (object, keys) => Object.fromEntries(Object.entries(object).
 
 export const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
+export const toggled = (values, value) =>
+  values.includes(value) ? values.filter((each) => each !== value) : [...values, value];
+
 /** `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupBy(records, keyOf) {
   const groups = new Map();

@@ -11,9 +11,11 @@ const midnight = (day, zone) => fromWallTime(`${day}T00:00`, zone);
  */
 export function planDays(segments, zone) {
   const days = new Map();
+  const bounds = new Map();
   for (const { kind, start, end } of segments) {
     for (const day of new Set([dayInZone(start, zone), dayInZone(end, zone)])) {
-      const [opens, closes] = [midnight(day, zone), midnight(shiftDay(day, 1), zone)];
+      if (!bounds.has(day)) bounds.set(day, [midnight(day, zone), midnight(shiftDay(day, 1), zone)]);
+      const [opens, closes] = bounds.get(day);
       const from = later(start, opens);
       const length = minutesBetween(from, earlier(end, closes));
       if (length <= 0) continue;

@@ -2,9 +2,6 @@ import { groupBy } from '../objects.js';
 import { applyChoices, importTotals, isOpen, tally } from './importChoices.js';
 import { IMPORT_KINDS } from './importTerms.js';
 
-export const toggled = (values, value) =>
-  values.includes(value) ? values.filter((each) => each !== value) : [...values, value];
-
 /** A preview under the office's choices, arranged for reading. `views` holds the rows by state, where there are any. */
 export function reviewImport(preview, choices) {
   const rows = applyChoices(preview.rows, {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import NotSentScreen from '../screens/more/NotSentScreen';
 import { useMember } from '../store/sessionHooks';
+import { useWarmUp } from '../utils/useWarmUp';
 import { navigatorProps } from './navigatorProps';
 import { INNER_SCREENS, TAB_SCREENS } from './screenTable';
 import TabBar from './TabBar';
@@ -22,6 +23,7 @@ function TabNavigation() {
 /** A screen that a role change takes away closes at once. */
 export default function MemberNavigation() {
   const member = useMember();
+  useWarmUp();
   return (
     <Stack.Navigator {...navigatorProps}>
       <Stack.Screen name="Tabs" component={TabNavigation} />

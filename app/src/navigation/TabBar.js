@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Icon from '../components/common/Icon';
 import Text from '../components/common/Text';
@@ -7,7 +8,7 @@ import { TAB_SCREENS } from './screenTable';
 
 const useNoBadge = () => 0;
 
-function Tab({ name, icon, useBadge = useNoBadge, isCurrent, onPress }) {
+const Tab = memo(function Tab({ name, icon, useBadge = useNoBadge, isCurrent, navigation }) {
   const badge = useBadge();
   const color = isCurrent ? 'action' : 'muted';
   return (
@@ -15,7 +16,7 @@ function Tab({ name, icon, useBadge = useNoBadge, isCurrent, onPress }) {
       role="tab"
       aria-selected={isCurrent}
       label={badge ? `${name}, ${badge} unread` : name}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       style={tw`min-h-15 min-w-12 shrink grow items-center justify-center`}
     >
       <View>
@@ -33,20 +34,14 @@ function Tab({ name, icon, useBadge = useNoBadge, isCurrent, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export default function TabBar({ state, navigation, insets }) {
   return (
     <View style={[tw`border-t border-line bg-white`, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[readableColumn, tw`flex-row`]}>
         {TAB_SCREENS.map(({ name, tab }, index) => (
-          <Tab
-            key={name}
-            name={name}
-            {...tab}
-            isCurrent={state.index === index}
-            onPress={() => navigation.navigate(name)}
-          />
+          <Tab key={name} name={name} {...tab} isCurrent={state.index === index} navigation={navigation} />
         ))}
       </View>
     </View>

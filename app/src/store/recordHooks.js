@@ -33,13 +33,23 @@ export function useCompanyRecord(name, id) {
   return { data, error: hasSynced && !data ? new Refusal('not_found') : null };
 }
 
-const byText = (field) => (left, right) => compareNames(left[field], right[field]);
+// Shared, since one screen asks for the same list many times.
+const sortedLists = new WeakMap();
+
+function useActiveBy(name, field) {
+  const byId = useStore(client.stores.records, (records) => records[name]);
+  if (!sortedLists.has(byId)) {
+    const active = Object.values(byId).filter((record) => record.active);
+    sortedLists.set(
+      byId,
+      active.sort((left, right) => compareNames(left[field], right[field])),
+    );
+  }
+  return sortedLists.get(byId);
+}
 
 /** Current members, by name. */
-export function useMembers() {
-  const members = useCollection('members');
-  return useMemo(() => members.filter(({ active }) => active).sort(byText('full_name')), [members]);
-}
+export const useMembers = () => useActiveBy('members', 'full_name');
 
 export function useDrivers() {
   const members = useMembers();
@@ -47,9 +57,6 @@ export function useDrivers() {
 }
 
 /** The `trucks` or `trailers` in service, by unit number. */
-export function useEquipment(name) {
-  const units = useCollection(name);
-  return useMemo(() => units.filter(({ active }) => active).sort(byText('unit')), [units]);
-}
+export const useEquipment = (name) => useActiveBy(name, 'unit');
 
 export const useMemberName = (id) => useCachedRecord('members', id)?.full_name;

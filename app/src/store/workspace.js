@@ -3,6 +3,7 @@ import { createAuthorizedApi } from '../services/authorizedApi';
 import { createLiveSocket } from '../services/liveSocket';
 import { createOutbox } from '../services/outbox';
 import { forgetUser, prefixOf } from './forgetUser';
+import { createFormDrafts } from './formDrafts';
 import { createQueryRefresher } from './queryRefresher';
 import { createRecordCache } from './recordCache';
 import { refreshWorkingSet } from './workingSet';
@@ -27,6 +28,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     clock,
     onChange: (name) => show([name]),
   });
+  const formDrafts = createFormDrafts(storage, `${prefix}drafts`);
   const socket = createLiveSocket({ ...platform, nextUrl: checkIn, onAttempt, onFrame });
   const outbox = createOutbox({
     storage,
@@ -117,6 +119,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     api,
     cache,
     outbox,
+    formDrafts,
     socket,
     platform,
     credentials,
@@ -142,7 +145,12 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     },
 
     async open() {
-      const [identity] = await Promise.all([storage.read(`${prefix}identity`), cache.load(), outbox.load()]);
+      const [identity] = await Promise.all([
+        storage.read(`${prefix}identity`),
+        cache.load(),
+        outbox.load(),
+        formDrafts.load(),
+      ]);
       if (isClosed) return;
       show(Object.keys(collections));
       const hasSynced = Boolean(cache.pagesOf('trips'));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../styles/theme';
 import Text from './Text';
@@ -10,7 +11,7 @@ const initialsOf = (name) =>
     .join('')
     .toUpperCase();
 
-export default function Avatar({ name = '', size = 40, isRinged }) {
+function Avatar({ name = '', size = 40, isRinged }) {
   return (
     <View
       aria-hidden
@@ -25,3 +26,5 @@ export default function Avatar({ name = '', size = 40, isRinged }) {
     </View>
   );
 }
+
+export default memo(Avatar);

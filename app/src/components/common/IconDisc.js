@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../styles/theme';
 import Icon from './Icon';
 
 /** A tone is green, amber, red, blue or grey. */
-export default function IconDisc({ icon, tone = 'green', size = 36, isSolid, style }) {
+function IconDisc({ icon, tone = 'green', size = 36, isSolid, style }) {
   const fill = isSolid ? (tone === 'green' ? 'action' : tone) : `${tone}-tint`;
   return (
     <View style={[tw`items-center justify-center rounded-full bg-${fill}`, { width: size, height: size }, style]}>
@@ -11,3 +12,5 @@ export default function IconDisc({ icon, tone = 'green', size = 36, isSolid, sty
     </View>
   );
 }
+
+export default memo(IconDisc);

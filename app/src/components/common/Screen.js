@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useEffect, useReducer } from 'react';
+import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, tw } from '../../styles/theme';
+import AfterPaint from './AfterPaint';
 import ScreenHeader from './ScreenHeader';
 import SyncBanner from './SyncBanner';
 
@@ -15,17 +16,15 @@ export default function Screen({ header, footer, children, ...headerProps }) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const sides = { paddingLeft: left, paddingRight: right };
   const paddingBottom = isTab ? 0 : bottom;
-  // The frame answers the tap that opened the screen, and the body follows. Not as a deferred value: every live update
-  // would start that drawing over.
-  const [hasBody, showBody] = useReducer(() => true, false);
-  useEffect(showBody, [showBody]);
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
       <View style={[tw`border-b border-line bg-white`, sides, { paddingTop: top }]}>
         {header ?? <ScreenHeader hasBack={!isTab} {...headerProps} />}
       </View>
       <SyncBanner />
-      <View style={[tw`flex-1`, sides, !footer && { paddingBottom }]}>{hasBody && children}</View>
+      <View style={[tw`flex-1`, sides, !footer && { paddingBottom }]}>
+        <AfterPaint>{children}</AfterPaint>
+      </View>
       {footer && (
         <View style={[tw`border-t border-line bg-white`, sides, { paddingBottom }]}>
           <View style={[readableColumn, tw`gap-2 px-4 py-3`]}>{footer}</View>

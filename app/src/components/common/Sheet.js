@@ -15,8 +15,10 @@ const SLIDE_OUT = { from: { translateY: 0 }, to: { translateY: 800 } };
  */
 export default function Sheet({ visible, title, onClose, onClosed, footer, isScrolling = true, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [isShown, setIsShown] = useState(visible);
+  const [isShown, setIsShown] = useState(null);
   if (visible && !isShown) setIsShown(true);
+  // Most sheets are never opened. One that has been stays mounted, to hear of its dismissal.
+  if (isShown === null) return null;
 
   function finishClosing() {
     if (visible) return;

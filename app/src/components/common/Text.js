@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { tw } from '../../styles/theme';
 
@@ -17,7 +18,7 @@ const VARIANTS = {
 const MOST_GROWTH = { title: 1.6, figure: 1.4, hero: 1.15 };
 
 /** `color` is a name from the palette. */
-export default function Text({ variant = 'body', color, style, ...props }) {
+function Text({ variant = 'body', color, style, ...props }) {
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
@@ -26,3 +27,5 @@ export default function Text({ variant = 'body', color, style, ...props }) {
     />
   );
 }
+
+export default memo(Text);

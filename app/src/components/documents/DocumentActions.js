@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { client } from '../../store/client';
 import { tw } from '../../styles/theme';
 import { askToConfirm } from '../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
 import { showDone } from '../../utils/toasts';
 import { useAction } from '../../utils/useAction';
 import Button from '../common/Button';
@@ -23,7 +24,7 @@ export default function DocumentActions({ id }) {
   const [remove, isRemoving] = useAction(async () => {
     if (!(await askToConfirm(QUESTION))) return;
     await client.workspace.api.delete(`/documents/${id}`);
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
     client.workspace.cache.remove('documents', [id]);
     showDone('Document deleted');
   });

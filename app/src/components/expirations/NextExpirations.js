@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useExpirations } from '../../store/expirationHooks';
 import { tw } from '../../styles/theme';
 import { useToday } from '../../utils/useNow';
@@ -8,7 +9,7 @@ import ExpirationRow from './ExpirationRow';
 
 const SHOWN = 3;
 
-export default function NextExpirations() {
+function NextExpirations() {
   const navigation = useNavigation();
   const next = useExpirations().slice(0, SHOWN);
   const today = useToday();
@@ -30,3 +31,5 @@ export default function NextExpirations() {
     </Card>
   );
 }
+
+export default memo(NextExpirations);

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { tw } from '../../styles/theme';
 
 const NARROWEST_FIELD = 110;
+const WRAPPED_FROM = 30;
 
 /** Within a FieldRow: the `height` of its tallest label, and `measure(id, height)` for each label to report its own. */
 export const RowLabels = createContext(null);
@@ -11,7 +12,14 @@ export const RowLabels = createContext(null);
 export default function FieldRow({ children }) {
   const { fontScale } = useWindowDimensions();
   const [heights, setHeights] = useState({});
-  const measure = useCallback((id, height) => setHeights((before) => ({ ...before, [id]: height })), []);
+  const measure = useCallback(
+    (id, measured) => {
+      // A label of one line needs no room made for it, which spares most rows a second drawing.
+      const height = measured > WRAPPED_FROM * fontScale ? measured : 0;
+      setHeights((before) => ((before[id] ?? 0) === height ? before : { ...before, [id]: height }));
+    },
+    [fontScale],
+  );
   const height = Math.max(0, ...Object.values(heights));
   const labels = useMemo(() => ({ height, measure }), [height, measure]);
   return (

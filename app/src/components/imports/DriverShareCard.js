@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toggled } from '#rules/imports/importReview';
 import { IMPORT_KINDS } from '#rules/imports/importTerms';
 import { KIND_LABELS } from '#rules/items';
 import { formatMoney } from '#rules/money';
+import { toggled } from '#rules/objects';
 import { isAdmin } from '#rules/roles';
 import { useMemberName } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toggled } from '#rules/imports/importReview';
 import { formatCount } from '#rules/money';
+import { toggled } from '#rules/objects';
 import { readableColumn, tw } from '../../styles/theme';
 import Chips from '../common/Chips';
 import List from '../common/List';

@@ -1,4 +1,4 @@
-import { toggled } from '#rules/imports/importReview';
+import { toggled } from '#rules/objects';
 import { ROLE_LABELS, ROLES } from '#rules/roles';
 import OptionRow from '../common/OptionRow';
 import Labelled from '../forms/Labelled';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { canUsePasskeys } from '../../services/passkeyDevice';
 import { closePasskeyOffer, useIsPasskeyOfferOpen } from '../../store/passkeyHooks';
@@ -9,7 +10,7 @@ import IconDisc from '../common/IconDisc';
 import Text from '../common/Text';
 import AddPasskeyButton from './AddPasskeyButton';
 
-export default function PasskeyOffer() {
+function PasskeyOffer() {
   const isOpen = useIsPasskeyOfferOpen();
   const [decline] = useAction(closePasskeyOffer);
   if (!isOpen || !canUsePasskeys()) return null;
@@ -31,3 +32,5 @@ export default function PasskeyOffer() {
     </Card>
   );
 }
+
+export default memo(PasskeyOffer);

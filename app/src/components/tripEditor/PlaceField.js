@@ -52,7 +52,8 @@ export default function PlaceField({ form, path, stop, place, recents, gazetteer
     if (known) form.setValue(`${path}.known`, { ...stop.known, ...known });
     if (stop.time_zone && (known || gazetteer?.resolve(address))) form.setValue(`${path}.time_zone`, null);
     form.setValue(`${path}.address`, address);
-    form.clearErrors([`${path}.address`, `${path}.time_zone`]);
+    const faulty = [`${path}.address`, `${path}.time_zone`].filter((name) => form.getFieldState(name).invalid);
+    if (faulty.length > 0) form.clearErrors(faulty);
   }
 
   function choose(chosen) {

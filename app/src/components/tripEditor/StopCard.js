@@ -1,19 +1,26 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { formatDay } from '#rules/days';
+import { day } from '#rules/schemas/fields';
 import { placeOfStop } from '#rules/tripForm/stopValues';
 import { tw } from '../../styles/theme';
 import Card from '../common/Card';
-import ChipChoice from '../forms/ChipChoice';
-import DateBox from '../forms/DateBox';
-import Field from '../forms/Field';
-import Disclosure from './Disclosure';
 import PlaceField from './PlaceField';
+import StopExtras from './StopExtras';
 import StopHeader from './StopHeader';
-import { STOP_TYPE_OPTIONS } from './stopTypeOptions';
 import { useGazetteer } from './useGazetteer';
 import { useHasError } from './useHasError';
 import WindowFields from './WindowFields';
+import { zoneName } from './zoneOptions';
+
+/** When the stop opens, and where it is if it is folded. */
+function summaryOf({ address, from_day, appt_from }, zone, isOpen) {
+  const date = day.safeParse(from_day).success && formatDay(from_day, 'EEE MMM d');
+  const time = appt_from && `${appt_from} ${zoneName(zone) ?? ''}`;
+  const when = [date, time].filter(Boolean).join(', ');
+  return isOpen ? when : `${address}\n${when}`;
+}
 
 export default function StopCard({ form, index, recents, startsOpen, ...header }) {
   const path = `stops.${index}`;
@@ -33,34 +40,17 @@ export default function StopCard({ form, index, recents, startsOpen, ...header }
     <Card isFlush role="group" aria-label={`Stop ${index + 1}`}>
       <StopHeader
         {...header}
-        stop={stop}
-        zone={place.time_zone}
+        type={stop.type}
+        summary={summaryOf(stop, place.time_zone, isOpen)}
         number={index + 1}
         isOpen={isOpen}
-        onToggle={() => setIsOpen(!isOpen)}
+        onOpenChange={setIsOpen}
       />
       {isOpen && (
         <View style={tw`gap-3 px-4 pb-3`}>
           <PlaceField form={form} path={path} stop={stop} place={place} recents={recents} gazetteer={gazetteer} />
           <WindowFields form={form} index={index} zone={place.time_zone} />
-          <Disclosure form={form} names={[`${path}.notes`, `${path}.to_day`]} title="Notes, type and closing day">
-            <Field
-              form={form}
-              name={`${path}.notes`}
-              label="Notes"
-              placeholder="Door, contact, pickup number"
-              multiline
-            />
-            <Field form={form} name={`${path}.type`} as={ChipChoice} label="Type" options={STOP_TYPE_OPTIONS} />
-            <Field
-              form={form}
-              name={`${path}.to_day`}
-              as={DateBox}
-              label="Closing day"
-              hint="For a window that runs past midnight."
-              isClearable
-            />
-          </Disclosure>
+          <StopExtras form={form} path={path} />
         </View>
       )}
     </Card>

@@ -1,6 +1,5 @@
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import { formatDay } from '#rules/days';
-import { day } from '#rules/schemas/fields';
 import { STOP_LABELS } from '#rules/stops';
 import { tw } from '../../styles/theme';
 import { Swipeable } from '../common/gestures';
@@ -9,7 +8,6 @@ import IconDisc from '../common/IconDisc';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { STOP_LOOKS } from '../plan/planLooks';
-import { zoneName } from './zoneOptions';
 
 const removalPanel = () => (
   <View aria-hidden style={tw`flex-1 items-end justify-center bg-red px-4`}>
@@ -19,26 +17,9 @@ const removalPanel = () => (
   </View>
 );
 
-function describeOpening({ from_day, appt_from }, zone) {
-  const date = day.safeParse(from_day).success && formatDay(from_day, 'EEE MMM d');
-  const time = appt_from && `${appt_from} ${zoneName(zone) ?? ''}`;
-  return [date, time].filter(Boolean).join(', ');
-}
-
 /** A stop's title bar: tap to fold the stop, swipe left to remove it. */
-export default function StopHeader({
-  stop,
-  zone,
-  number,
-  isOpen,
-  isVisited,
-  onToggle,
-  onMoveUp,
-  onMoveDown,
-  onRemove,
-}) {
-  const title = `${number}. ${STOP_LABELS[stop.type]}`;
-  const when = describeOpening(stop, zone);
+function StopHeader({ type, summary, number, isOpen, isVisited, onOpenChange, onMoveUp, onMoveDown, onRemove }) {
+  const title = `${number}. ${STOP_LABELS[type]}`;
   return (
     <Swipeable
       useNativeAnimations={Platform.OS !== 'web'}
@@ -50,16 +31,16 @@ export default function StopHeader({
       <View style={tw`flex-row items-center bg-white py-1 pr-1`}>
         <Touchable
           aria-expanded={isOpen}
-          onPress={onToggle}
+          onPress={() => onOpenChange(!isOpen)}
           style={tw`min-h-12 flex-1 flex-row items-center gap-2 pl-4`}
         >
-          <IconDisc {...STOP_LOOKS[stop.type]} size={32} />
+          <IconDisc {...STOP_LOOKS[type]} size={32} />
           <View style={tw`flex-1`}>
             <Text variant="strong" numberOfLines={1}>
               {title}
             </Text>
             <Text variant="caption" numberOfLines={3}>
-              {isOpen ? when : `${stop.address}\n${when}`}
+              {summary}
             </Text>
           </View>
         </Touchable>
@@ -74,3 +55,5 @@ export default function StopHeader({
     </Swipeable>
   );
 }
+
+export default memo(StopHeader);

@@ -5,6 +5,7 @@ import { LIMITS } from '#rules/limits';
 import { recentPlaces } from '#rules/places/suggestPlaces';
 import { blankStopValues } from '#rules/tripForm/stopValues';
 import { useCollection } from '../../store/recordHooks';
+import { useIsPainted } from '../../utils/useIsPainted';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import ChoiceSheet from '../forms/ChoiceSheet';
@@ -29,6 +30,7 @@ export default function StopList({ form, saved }) {
   const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: 'stops' });
   const [isChoosing, setIsChoosing] = useState(false);
   const [removed, setRemoved] = useState(null);
+  const isPainted = useIsPainted();
   const trips = useCollection('trips');
   const recents = useMemo(() => recentPlaces(trips), [trips]);
 
@@ -54,7 +56,7 @@ export default function StopList({ form, saved }) {
   const isFull = fields.length >= LIMITS.stopsPerTrip;
   return (
     <>
-      {fields.map((stop, index) => (
+      {fields.slice(0, isPainted ? fields.length : 1).map((stop, index) => (
         <StopCard
           key={stop.id}
           form={form}

@@ -1,5 +1,5 @@
 import { BLANK_TRIP } from '#rules/tripEditing';
-import BelowTheFold from '../common/BelowTheFold';
+import AfterPaint from '../common/AfterPaint';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import Field from '../forms/Field';
@@ -50,12 +50,12 @@ export default function TripForm({ trip, start, draft, onStartOver }) {
           <CrewFields form={form} isDriverFixed={saved.status === 'delivered'} />
         </Card>
         {!isLocked && <StopList form={form} saved={saved} />}
-        <BelowTheFold>
+        <AfterPaint>
           {!isLocked && <MilesFields form={form} />}
           {!isLocked && <PayFields form={form} />}
           <LoadList form={form} />
           {!isLocked && <LivePlan form={form} />}
-        </BelowTheFold>
+        </AfterPaint>
       </FormScreen>
     </TripPreview>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { parseClockTime } from '#rules/clockTime';
 import Field from '../forms/Field';
@@ -14,7 +15,7 @@ function TimeField({ form, name, ...props }) {
 }
 
 /** A stop's appointment. Days are tapped and times typed, which takes a third of the taps of a phone's pickers. */
-export default function WindowFields({ form, index, zone }) {
+function WindowFields({ form, index, zone }) {
   const path = `stops.${index}`;
   const previousDay = useWatch({ control: form.control, name: `stops.${Math.max(0, index - 1)}.from_day` });
   const inZone = zone ? ` (${zoneName(zone)})` : '';
@@ -58,3 +59,5 @@ export default function WindowFields({ form, index, zone }) {
     </>
   );
 }
+
+export default memo(WindowFields);

@@ -35,7 +35,7 @@ function TripBoard({ filters }) {
       ref={list}
       data={board.trips}
       renderItem={({ item }) => <TripCard trip={item} outlook={outlookOf(item)} onOpen={openTrip} />}
-      initialNumToRender={4}
+      initialNumToRender={3}
       onEndReached={board.showMore}
       ListFooterComponent={<BoardEnd board={board} isFiltered={Object.keys(filters).length > 0} />}
     />

@@ -1,6 +1,6 @@
-import { toggled } from '#rules/imports/importReview';
 import { IMPORT_KINDS } from '#rules/imports/importTerms';
 import { KIND_LABELS } from '#rules/items';
+import { toggled } from '#rules/objects';
 import { client } from '../../store/client';
 import { useServerData } from '../../store/serverHooks';
 import { useAction } from '../../utils/useAction';

@@ -18,6 +18,7 @@ import { useMemberName, useRecord } from '../../store/recordHooks';
 import { useMember } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 import { askToConfirm } from '../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
 import { useAction } from '../../utils/useAction';
 
 function standingOf(item) {
@@ -40,7 +41,7 @@ function ItemDetail({ item, navigation }) {
     const question = { title: `${removeTitle} this item?`, message, confirmLabel: removeTitle, isDestructive: true };
     if (!(await askToConfirm(question))) return;
     await changeLedger((api) => api.delete(`/items/${item.id}`));
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
   });
   const edit = () => navigation.navigate('ItemEditor', { driverId: item.driver_id, id: item.id });
   const openSettlement = () => navigation.navigate('SettlementDetail', { id: item.settlement_id });

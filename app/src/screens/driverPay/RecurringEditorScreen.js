@@ -15,6 +15,7 @@ import { changeLedger } from '../../store/changeLedger';
 import { useRecurringItems } from '../../store/ledgerHooks';
 import { useMemberName } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
 import { useAction } from '../../utils/useAction';
 import { useNewId } from '../../utils/useNewId';
 import { useRecordForm } from '../../utils/useRecordForm';
@@ -69,7 +70,7 @@ function StoredRule({ rule, navigation }) {
     const question = { title: 'Delete recurring item?', message, confirmLabel: 'Delete', isDestructive: true };
     if (!(await askToConfirm(question))) return;
     await changeLedger((api) => api.delete(path));
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
   });
   return (
     <FormScreen form={form} title="Recurring item" subtitle={useMemberName(rule.driver_id)} isGuarded={!isRemoving}>

@@ -12,6 +12,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import { client } from '../../store/client';
 import { useCompanyRecord } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
 import { useAction } from '../../utils/useAction';
 import { useNewId } from '../../utils/useNewId';
 import { useRecordForm } from '../../utils/useRecordForm';
@@ -55,7 +56,7 @@ function EquipmentForm({ kind, unit, navigation }) {
     const question = { title: `Retire unit ${unit.unit}?`, message, confirmLabel: 'Retire', isDestructive: true };
     if (!(await askToConfirm(question))) return;
     await send({ active: false });
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
   });
 
   return (

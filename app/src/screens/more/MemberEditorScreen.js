@@ -11,6 +11,7 @@ import RolesChoice from '../../components/more/RolesChoice';
 import { client } from '../../store/client';
 import { useCompanyRecord } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
 import { useAction } from '../../utils/useAction';
 import { useRecordForm } from '../../utils/useRecordForm';
 
@@ -26,7 +27,7 @@ function MemberForm({ member, navigation }) {
     if (!(await askToConfirm({ title: 'Remove member?', message, confirmLabel: 'Remove', isDestructive: true })))
       return;
     await client.workspace.save('members', (api) => api.delete(path));
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
   });
   return (
     <FormScreen form={form} title={member.full_name} isGuarded={member.active}>

@@ -6,11 +6,12 @@ import PendingScreen from '../../components/common/PendingScreen';
 import TripForm from '../../components/tripEditor/TripForm';
 import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
 import { platform } from '../../services/platform';
+import { client } from '../../store/client';
 import { useCollection, useEquipment, useMembers, useRecord } from '../../store/recordHooks';
-import { useStoredDraft } from '../../store/useStoredDraft';
 import { askToDiscard } from '../../utils/useLeaveGuard';
 
-function Editor({ trip, original, draft }) {
+function Editor({ trip, original, draftName }) {
+  const [draft] = useState(() => client.workspace.formDrafts.named(draftName));
   const trips = useCollection('trips');
   const units = [...useEquipment('trucks'), ...useEquipment('trailers')];
   const driver_id = useSoleDriverId();
@@ -48,11 +49,10 @@ export default function TripEditorScreen({ route }) {
   const { id, copyOf } = route.params ?? {};
   const { data: source, error, refetch } = useRecord('trips', id ?? copyOf);
   const name = `trip ${id ?? `new ${copyOf ?? ''}`}`;
-  const draft = useStoredDraft(name);
   const hasMembers = useMembers().length > 0;
 
-  if (!draft.isLoaded || !hasMembers || ((id || copyOf) && !source)) {
+  if (!hasMembers || ((id || copyOf) && !source)) {
     return <PendingScreen title={id ? 'Edit trip' : 'New trip'} error={error} refetch={refetch} />;
   }
-  return <Editor key={name} trip={id ? source : undefined} original={source} draft={draft} />;
+  return <Editor key={name} trip={id ? source : undefined} original={source} draftName={name} />;
 }

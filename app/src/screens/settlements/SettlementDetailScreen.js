@@ -1,5 +1,6 @@
 import { isOffice } from '#rules/roles';
 import { isFinal } from '#rules/settlementStatus';
+import AfterPaint from '../../components/common/AfterPaint';
 import ButtonBar from '../../components/common/ButtonBar';
 import Notice from '../../components/common/Notice';
 import PendingScreen from '../../components/common/PendingScreen';
@@ -33,9 +34,11 @@ function LoadedSettlement({ settlement }) {
       <Scroller canRefresh>
         <SettlementBody settlement={settlement} />
       </Scroller>
-      <DisputeSheet {...sheetProps('dispute')} settlement={settlement} />
-      <ReplySheet {...sheetProps('reply')} settlement={settlement} />
-      <PaymentSheet {...sheetProps('pay')} amount={amount_due} payee={driver_name} detail={payDetail} onPay={pay} />
+      <AfterPaint>
+        <DisputeSheet {...sheetProps('dispute')} settlement={settlement} />
+        <ReplySheet {...sheetProps('reply')} settlement={settlement} />
+        <PaymentSheet {...sheetProps('pay')} amount={amount_due} payee={driver_name} detail={payDetail} onPay={pay} />
+      </AfterPaint>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { isOffice } from '#rules/roles';
-import BelowTheFold from '../../components/common/BelowTheFold';
+import AfterPaint from '../../components/common/AfterPaint';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
@@ -51,10 +51,10 @@ function TripDetailScreen({ trip, navigation }) {
             <TimelineStop key={stop.id} trip={trip} stop={stop} isNext={stop === next?.stop} />
           ))}
         </Card>
-        {!isDelivered && <TripDocuments trip={deferredTrip} />}
-        <BelowTheFold>
+        <AfterPaint>
+          {!isDelivered && <TripDocuments trip={deferredTrip} />}
           <TripSections trip={deferredTrip} />
-        </BelowTheFold>
+        </AfterPaint>
       </Scroller>
     </Screen>
   );

@@ -37,10 +37,7 @@ export default function TripListScreen({ navigation, route }) {
 
   const { valid, faultAt } = useMemo(() => checkFilters({ ...narrowing, q: search.trim() }), [narrowing, search]);
   // The field and the chips answer first, and the list follows.
-  const filters = useDeferredValue(
-    useMemo(() => ({ ...valid, ...view.filter }), [valid, view]),
-    null,
-  );
+  const filters = useDeferredValue(useMemo(() => ({ ...valid, ...view.filter }), [valid, view]));
 
   const newTrip = { icon: 'plus', label: 'New trip', onPress: () => navigation.navigate('TripEditor') };
   return (
@@ -58,7 +55,7 @@ export default function TripListScreen({ navigation, route }) {
           <AppliedFilters {...valid} onClear={() => setNarrowing(NO_NARROWING)} />
         </View>
       </View>
-      {filters && <TripBoard filters={filters} />}
+      <TripBoard filters={filters} />
       <TripFilterSheet
         visible={isFiltering}
         onClose={() => setIsFiltering(false)}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { toggled } from '#rules/imports/importReview';
+import { toggled } from '#rules/objects';
 import { disputeSchema } from '#rules/schemas/settlementSchemas';
 import { settlementLines } from '#rules/settlementChanges';
 import { actOn } from '../../../store/settlementHooks';

@@ -4,7 +4,7 @@ import { settlementBreakdown } from '#rules/settlementBreakdown';
 import { latestChanges } from '#rules/settlementChanges';
 import { tw } from '../../../styles/theme';
 import { useIsWide } from '../../../utils/useIsWide';
-import BelowTheFold from '../../common/BelowTheFold';
+import AfterPaint from '../../common/AfterPaint';
 import StatementActions from '../../statements/StatementActions';
 import FlagNotice from '../FlagNotice';
 import DisputeCard from './DisputeCard';
@@ -39,7 +39,7 @@ export default function SettlementBody({ settlement }) {
       {revised && <RevisionCard revised={revised} history={history} />}
       <FlagNotice flags={flags.filter(({ trip_id }) => trip_id)} />
       {!isWide && bars}
-      <BelowTheFold>
+      <AfterPaint>
         <TripsCard breakdown={breakdown} markOf={markOf} />
         {breakdown.sections.map((section) => (
           <ItemsCard key={section.key} section={section} trips={settlement.trips} markOf={markOf} />
@@ -47,7 +47,7 @@ export default function SettlementBody({ settlement }) {
         <StandingCard settlement={settlement} breakdown={breakdown} />
         <StatementActions settlement={settlement} />
         <HistoryCard history={history} />
-      </BelowTheFold>
+      </AfterPaint>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { allowedActions } from '#rules/settlementStatus';
 import { useMember } from '../../../store/sessionHooks';
 import { actOn, deleteDraft } from '../../../store/settlementHooks';
 import { askToConfirm } from '../../../utils/askToConfirm';
+import { leaveIfStillOpen } from '../../../utils/leaveIfStillOpen';
 import { showDone } from '../../../utils/toasts';
 import { useAction } from '../../../utils/useAction';
 import { confirmStep } from '../confirmStep';
@@ -29,7 +30,7 @@ export function useSettlementActions(settlement) {
   const [remove] = useAction(async () => {
     if (!(await askToConfirm(DELETE_QUESTION))) return;
     await deleteDraft(settlement);
-    navigation.goBack();
+    leaveIfStillOpen(navigation);
     showDone('Draft deleted');
   });
 
