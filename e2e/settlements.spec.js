@@ -78,7 +78,11 @@ test('acceptance 7: a trip in one settlement is not offered to another, until th
 
   const other = await openApp(owner, 'settlements');
   await button(other, /^Settlement 1,/).click();
+  const slowDelete = new Promise((hold) => other.route(/settlements\/[\w-]{36}$/, hold, { times: 1 }));
   await takeStep(other, 'Delete', 'Delete draft');
+  await button(other, 'Back').click();
+  await (await slowDelete).continue();
+  await expect(text(other, 'Draft deleted')).toBeVisible();
   await expect(text(other, 'No settlements yet')).toBeVisible();
   await expect(tickBox(page, /L-1001/)).toBeChecked();
 });
