@@ -72,7 +72,7 @@ function Places({ trip, isWide }) {
 
 function PayAndStatus({ trip, outlook, style }) {
   return (
-    <View style={[tw`flex-row flex-wrap items-center gap-2`, style]}>
+    <View style={[tw`flex-row flex-wrap items-center justify-end gap-2`, style]}>
       <TripPay trip={trip} />
       {outlook?.alert && <Pill {...ALERT_LOOKS[outlook.alert]} />}
       {isUnassigned(trip) && <Pill text="Unassigned" tone="amber" />}
@@ -89,7 +89,7 @@ function TripCard({ trip, outlook, onOpen }) {
   if (isWide) {
     return (
       <Card onPress={() => onOpen(trip.id)} style={tw`flex-row gap-4 py-3`}>
-        <View style={tw`w-2/5 justify-between gap-1 border-r border-line pr-4`}>
+        <View style={tw`w-[45%] justify-between gap-1 border-r border-line pr-4`}>
           <Heading trip={trip} />
           <PayAndStatus trip={trip} outlook={outlook} />
         </View>
