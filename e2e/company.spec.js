@@ -45,6 +45,9 @@ test('a mistyped VIN warns, a changed form asks before leaving, and a double tap
 
   await button(page, 'Back').click();
   await confirm(page, 'Keep editing');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
   await field(page, 'Unit number').fill('101');
   let holdSave;
   const slowSave = new Promise((resolve) => (holdSave = resolve));

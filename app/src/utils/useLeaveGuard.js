@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { askToConfirm } from './askToConfirm';
+import { useUnloadGuard } from './useUnloadGuard';
 
 const QUESTION = {
   title: 'Discard your changes?',
@@ -21,5 +22,6 @@ export function useLeaveGuard(isChanged, mayLeave) {
 /** Asks before leaving a changed form, unless it is the form's own save that leaves. */
 export function useFormGuard({ control, isLeaving }, isEnabled = true) {
   const { isDirty } = useFormState({ control });
+  useUnloadGuard(isEnabled && isDirty);
   useLeaveGuard(isEnabled && isDirty, () => isLeaving.current || askToDiscard());
 }

@@ -9,6 +9,7 @@ import PreviewStep from '../../components/imports/PreviewStep';
 import SavedStep from '../../components/imports/SavedStep';
 import { useImportDraft } from '../../components/imports/useImportDraft';
 import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
+import { useUnloadGuard } from '../../utils/useUnloadGuard';
 
 const DISCARD = {
   title: 'Discard this import?',
@@ -33,6 +34,7 @@ export default function ImportScreen({ navigation }) {
   const action = mainAction(draft, navigation);
   const mayDiscard = async () => !draft.isChanged || askToDiscard(DISCARD);
   useLeaveGuard(draft.isChanged, mayDiscard);
+  useUnloadGuard(draft.isChanged);
 
   const isUnderWay = step === 'columns' || step === 'preview';
   const startOver = {

@@ -1,0 +1,2 @@
+/** Only a browser can ask before the whole app is closed. */
+export function useUnloadGuard() {}
