@@ -122,6 +122,10 @@ test('a worker that dies is replaced, and only a task that kills it twice is ref
   const tasks = new URL('./support/failingTasks.js', import.meta.url);
   await assert.rejects(runInWorker(tasks, 'crash'), { code: 'file_too_complex' });
   assert.equal(await runInWorker(tasks, 'crashOnce', `${server.env.DATA_DIR}/crashed`), 'done');
+  const pid = await runInWorker(tasks, 'ownPid');
+  process.kill(pid, 'SIGKILL');
+  assert.notEqual(await runInWorker(tasks, 'ownPid'), pid);
+  await assert.rejects(runInWorker(tasks, 'fail'), new RangeError('A bug'));
 });
 
 describe('the embedded database', { skip: Boolean(server.env.DATABASE_URL) }, () => {

@@ -8,6 +8,7 @@ const TASK_MS = 60_000;
 export const WORKER_IDLE_MS = 30_000;
 
 // Processes, not threads: a file that crashes a decoder leaves the server running, and all their memory comes back.
+// They get none of the server's environment, which holds its passwords.
 const pool = new Tinypool({
   filename: new URL('./workerEntry.js', import.meta.url).href,
   runtime: 'child_process',
@@ -18,8 +19,9 @@ const pool = new Tinypool({
   idleTimeout: WORKER_IDLE_MS,
   terminateTimeout: 0,
 });
-// This reports a worker that ended while idle, which loses nothing.
-pool.on('error', () => {});
+// A worker ended with no task in hand. If it was starting, the task that waits for it would wait for ever.
+pool.on('error', () => pool.cancelPendingTasks());
+process.once('exit', () => pool.destroy());
 
 // Tasks wait here rather than in the pool, so that their time limit starts when they do.
 const inTurn = pLimit(WORKERS);
@@ -30,9 +32,8 @@ async function run(task, mayRetry) {
   try {
     return await pool.run(task, { signal });
   } catch (cause) {
-    const hasDied = cause.message === 'Worker exited unexpectedly';
-    if (hasDied && mayRetry) return run(task, false);
-    throw hasDied || signal.aborted ? new Refusal('file_too_complex', { cause }) : cause;
+    if (mayRetry && !signal.aborted) return run(task, false);
+    throw new Refusal(cause.name === 'CancelError' ? 'unavailable' : 'file_too_complex', { cause });
   }
 }
 
@@ -41,7 +42,8 @@ async function run(task, mayRetry) {
  * side effects. Input and result are cloned, so a Buffer arrives as a Uint8Array. A Refusal thrown there is thrown here.
  */
 export async function runInWorker(moduleUrl, name, input) {
-  const { result, refusal } = await inTurn(run, { href: String(moduleUrl), name, input }, true);
+  const { result, refusal, fault } = await inTurn(run, { href: String(moduleUrl), name, input }, true);
+  if (fault) throw fault;
   if (refusal) throw new Refusal(refusal.code, refusal);
   return result;
 }

@@ -1,11 +1,11 @@
 import { Refusal } from '#rules/Refusal';
 
+/** Never rejects, so that a rejection means that the worker itself has failed. */
 export default async function workerEntry({ href, name, input }) {
   try {
     return { result: await (await import(href))[name](input) };
   } catch (error) {
     // An error that leaves the worker loses its class.
-    if (error instanceof Refusal) return { refusal: error.toJSON() };
-    throw error;
+    return error instanceof Refusal ? { refusal: error.toJSON() } : { fault: error };
   }
 }

@@ -7,3 +7,9 @@ export function crashOnce(marker) {
   writeFileSync(marker, '');
   return crash();
 }
+
+export const ownPid = () => process.pid;
+
+export function fail() {
+  throw new RangeError('A bug');
+}
