@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { lineHolder } from '#rules/imports/importChoices';
 import { roundMoney } from '#rules/money';
+import { MINUTE_MS } from '#rules/zones';
 import { CANCELLED_TYPE, kindOf, MONEY_BACK, PAYMENT, REFUND } from './chargeWords.js';
 import { nameKey } from './identifiers.js';
 
@@ -51,9 +52,12 @@ function gallonsOf({ text }, kind) {
   return kind === 'fuel' && /^[\d.,]*[1-9][\d.,]*$/.test(text.gallons) ? `${text.gallons} gal` : '';
 }
 
-function memoOf({ text }, title) {
+const clockTime = (minutes) => new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+
+/** With no reference, the time is what tells two tolls at one bridge apart. */
+function memoOf({ text, minutes }, title) {
   const place = joined([text.place, text.city, text.state], ', ');
-  const memo = joined([title, place, text.reference && `#${text.reference}`], ' · ');
+  const memo = joined([title, place, text.reference ? `#${text.reference}` : minutes && clockTime(minutes)], ' · ');
   return memo.slice(0, MEMO_CHARACTERS).toWellFormed() || null;
 }
 
