@@ -54,7 +54,7 @@ test('a mistyped VIN warns, a changed form asks before leaving, and a double tap
   await page.route('**/trucks', holdSave, { times: 1 });
   await button(page, 'Save').evaluate((save) => [save.click(), save.click()]);
   await button(page, 'Back').click();
-  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await expect(text(page, 'Leave while it is saving?')).toBeVisible();
   await (await slowSave).continue();
   await expect(button(page, /Unit 101.*1M8GDM9AXKP042789/)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -31,5 +31,10 @@ export function queueCorrection(trip, stop, times) {
   return queue('stop.correct', trip, stop, times, `Corrected to ${summary}`);
 }
 
+export const hasPod = (trip) =>
+  Object.values(client.stores.records.getState().documents).some(
+    ({ trip_id, doc_type }) => trip_id === trip.id && doc_type === 'pod',
+  );
+
 export const requestCancellation = ({ id, version }) =>
   client.workspace.save('trips', (api) => api.post(`/trips/${id}/cancel`, { version }));

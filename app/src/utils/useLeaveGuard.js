@@ -11,7 +11,16 @@ const QUESTION = {
   isDestructive: true,
 };
 
+const WHILE_SAVING = {
+  title: 'Leave while it is saving?',
+  message: 'It may or may not be saved, and you will not be told.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Wait',
+};
+
 export const askToDiscard = (wording) => askToConfirm({ ...QUESTION, ...wording });
+
+export const askToLeaveForm = ({ isSaving }) => askToDiscard(isSaving.current ? WHILE_SAVING : {});
 
 /** While `isChanged`, the screen is left only if `mayLeave` resolves to true. */
 export function useLeaveGuard(isChanged, mayLeave) {
@@ -20,8 +29,8 @@ export function useLeaveGuard(isChanged, mayLeave) {
 }
 
 /** Asks before leaving a changed form, unless it is the form's own save that leaves. */
-export function useFormGuard({ control, isLeaving }, isEnabled = true) {
-  const { isDirty } = useFormState({ control });
+export function useFormGuard(form, isEnabled = true) {
+  const { isDirty } = useFormState({ control: form.control });
   useUnloadGuard(isEnabled && isDirty);
-  useLeaveGuard(isEnabled && isDirty, () => isLeaving.current || askToDiscard());
+  useLeaveGuard(isEnabled && isDirty, () => form.isLeaving.current || askToLeaveForm(form));
 }

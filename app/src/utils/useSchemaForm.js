@@ -47,5 +47,5 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     isSaving.current = false;
   }
 
-  return { ...form, submit, isLeaving };
+  return { ...form, submit, isSaving, isLeaving };
 }

@@ -1,11 +1,14 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { softShadow, tw } from '../../styles/theme';
 import IconDisc from './IconDisc';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const NARROWEST_TILE = 130;
+
 /** `{ label, value, icon?, tone?, onPress? }` tiles, two to a line: grey inside a card, white when `isRaised`. */
 export default function StatTiles({ tiles, isRaised }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={tw`flex-row flex-wrap gap-3`}>
       {tiles.map(({ label, value, icon, tone, onPress }) => {
@@ -15,7 +18,8 @@ export default function StatTiles({ tiles, isRaised }) {
             key={label}
             onPress={onPress}
             style={[
-              tw`min-w-[45%] max-w-full grow gap-1 rounded-xl p-3`,
+              tw`max-w-full grow basis-2/5 gap-1 rounded-xl p-3`,
+              { minWidth: NARROWEST_TILE * fontScale },
               isRaised ? [tw`bg-white`, softShadow] : tw`bg-page`,
             ]}
           >

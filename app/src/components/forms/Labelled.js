@@ -1,12 +1,16 @@
 import { useContext, useId } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { palette, tw } from '../../styles/theme';
 import Text from '../common/Text';
 import { RowLabels } from './FieldRow';
 
+// A browser scrolls a faulty field into view, and its error and the bottom bar's notice then appear beneath it.
+const ROOM_FOR_ERROR = Platform.select({ web: { scrollMarginBottom: 120 } });
+
 export const inputBox = (error) => [
   tw.style('min-h-12 rounded-lg border-2 bg-white px-3', error ? 'border-red' : 'border-outline'),
   { outlineColor: error ? palette.red : palette.action },
+  ROOM_FOR_ERROR,
 ];
 
 function Label({ children }) {

@@ -1,4 +1,4 @@
-import { formatMoney } from '#rules/money';
+import { formatMoney, negateMoney } from '#rules/money';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import MoneySummary from '../common/MoneySummary';
@@ -22,7 +22,7 @@ export default function SavedStep({ saved: { record, unmatched }, onRestart }) {
         {unmatched.count > 0 && (
           <Notice
             tone="amber"
-            text={`Not saved: ${chargeCount(unmatched.count)} with no driver (${formatMoney(unmatched.amount)}). Import the file again to assign one. Nothing is charged twice.`}
+            text={`Not saved: ${chargeCount(unmatched.count)} with no driver (${formatMoney(negateMoney(unmatched.amount))}). Import the file again to assign one. Nothing is charged twice.`}
           />
         )}
         <Button variant="secondary" icon="file-upload-outline" title="Import another file" onPress={onRestart} />

@@ -21,7 +21,7 @@ function SetOut({ trip, leaveAt }) {
     <Notice
       tone={hasPassed ? 'amber' : 'blue'}
       icon="clock-outline"
-      text={hasPassed ? `${text} That time has passed.` : text}
+      text={hasPassed ? `${text} That time has passed, so the times below may be too early.` : text}
     />
   );
 }

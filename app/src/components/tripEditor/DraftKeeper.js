@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { askToDiscard, useLeaveGuard } from '../../utils/useLeaveGuard';
+import { askToLeaveForm, useLeaveGuard } from '../../utils/useLeaveGuard';
 
 /**
  * Keeps what is typed on the device, against a crash or a reload, and asks before Back drops it. It is a component so
  * that the first keystroke does not redraw the form.
  */
-export default function DraftKeeper({ form: { subscribe, unsavedDraft, isLeaving }, draft }) {
+export default function DraftKeeper({ form, draft }) {
+  const { subscribe, unsavedDraft, isLeaving } = form;
   const [isChanged, setIsChanged] = useState(() => unsavedDraft() !== null);
 
   const store = useEffectEvent(() => {
@@ -18,7 +19,7 @@ export default function DraftKeeper({ form: { subscribe, unsavedDraft, isLeaving
 
   useLeaveGuard(isChanged, async () => {
     if (isLeaving.current) return true;
-    const isDiscarded = await askToDiscard();
+    const isDiscarded = await askToLeaveForm(form);
     if (isDiscarded) await draft.drop();
     return isDiscarded;
   });

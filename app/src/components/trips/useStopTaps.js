@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { STOP_LABELS } from '#rules/stops';
 import { isOpen, lastTap, TAP_LABELS } from '#rules/tracking';
 import { deliversTrip, stopsLeftOpen } from '#rules/tripProgress';
-import { queueTap, queueUndo } from '../../store/tripActions';
+import { hasPod, queueTap, queueUndo } from '../../store/tripActions';
 import { askToConfirm } from '../../utils/askToConfirm';
 import { showDone } from '../../utils/toasts';
 import { useAction } from '../../utils/useAction';
@@ -35,7 +35,7 @@ export function useStopTaps(trip, { onDelivered } = {}) {
     setIsResting(true);
     await queueTap(trip, next);
     if (!isDelivery) return;
-    showDone('Delivered. Scan the POD if you have it.');
+    showDone(hasPod(trip) ? 'Delivered.' : 'Delivered. Scan the POD if you have it.');
     onDelivered?.();
   });
 

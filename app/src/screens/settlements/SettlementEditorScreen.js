@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { canWait, isDeduction } from '#rules/items';
 import { day as daySchema } from '#rules/schemas/fields';
 import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
@@ -24,6 +25,10 @@ import { useHasSynced } from '../../store/sessionHooks';
 import { tw } from '../../styles/theme';
 
 const OVERTAKEN = 'Someone changed this settlement while you had it open. Check its lines before you save.';
+const PUT_BACK =
+  "An unticked charge comes back on the driver's next settlement. To drop it for good, save, then delete it on their page under Drivers.";
+
+const isPutBack = (item) => item.held && !item.isTicked && canWait(item) && isDeduction(item);
 
 function Lines({ editor: { isAskable, periodFault, candidates, sheet, tick }, disputedIds = [], onEdit }) {
   if (!isAskable) {
@@ -41,6 +46,7 @@ function Lines({ editor: { isAskable, periodFault, candidates, sheet, tick }, di
     <>
       <TripTicks trips={sheet.trips} disputedIds={disputedIds} onTick={tick} />
       <ItemTicks items={sheet.items} disputedIds={disputedIds} onTick={tick} onEdit={onEdit} />
+      {sheet.items.some(isPutBack) && <Notice tone="amber" text={PUT_BACK} />}
       {sheet.fault && <Notice tone="red" text={sheet.fault} />}
       <FlagNotice flags={sheet.flags} />
       <NotOfferedCard trips={candidates.data.not_offered} />

@@ -17,7 +17,7 @@ const STEPS = Object.entries({ draft: 'pencil', issued: 'send', approved: 'thumb
 const PROGRESS = {
   draft: { step: 0, words: 'Not issued yet, and still open to change' },
   issued: { step: 1, words: 'Waiting for approval' },
-  disputed: { step: 1, words: 'Waiting for the office to answer' },
+  disputed: { step: 1, words: 'Waiting for an answer to the dispute' },
   approved: { step: 2, words: 'Waiting for payment' },
   paid: { step: STEPS.length },
 };
