@@ -53,14 +53,12 @@ test('an item can be edited and deleted while it waits', async ({ server, openAp
   await expect(button(page, /Layover/)).toHaveCount(0);
 });
 
-test('a driver claims an expense with its receipt, and sees the office accept it', async ({ server, openApp }) => {
+test('a driver claims an expense with no signal, and later sees the office accept it', async ({ server, openApp }) => {
   const { admin, driver } = await smallFleet(server.url);
   const trip = await deliveredTrip(admin, driver);
-  const [office, phone] = await Promise.all([
-    openApp(admin, `drivers/${driver.member.id}`),
-    openApp(driver, `trips/${trip.id}`),
-  ]);
+  const [office, phone] = await Promise.all([openApp(admin, 'settlements'), openApp(driver, `trips/${trip.id}`)]);
   await button(phone, /Claim an expense/).click();
+  await phone.goOffline();
   await field(phone, 'Amount you paid').fill('85');
   await field(phone, 'What for (optional)').fill('<b>Lumper</b>');
   await button(phone, 'Send claim').click();
@@ -70,10 +68,39 @@ test('a driver claims an expense with its receipt, and sees the office accept it
   await expect(button(phone, 'Open Receipt')).toBeVisible();
   await button(phone, 'Send claim').click();
 
-  await button(office, /Open claim.*<b>Lumper<\/b>/).click();
+  await expect(text(phone, 'Waiting for connection')).toBeVisible();
+  await phone.goOnline();
+
+  await expect(text(office, '1 claim to answer')).toBeVisible();
+  await button(office, 'Answer').click();
+  await button(office, /Open claim.*Minh Nguyễn.*<b>Lumper<\/b>/).click();
   await expect(button(office, 'Open Receipt')).toBeVisible();
   await button(office, 'Accept').click();
   await expect(button(phone, /Accepted claim.*\$85\.00/)).toBeVisible();
+});
+
+test('a record that is corrected after its reply was lost is stored once, as corrected', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, driver } = await smallFleet(server.url);
+  const page = await openApp(admin);
+  const forms = [
+    [`drivers/${driver.member.id}/item`, '/items', 'Amount', { amount: '-50.00' }],
+    [`drivers/${driver.member.id}/recurring`, '/recurring-items', 'Amount', { amount: '-50.00' }],
+    ['equipment/truck', '/trucks', 'Unit number', { unit: '50' }],
+  ];
+  for (const [screen, path, label, corrected] of forms) {
+    await page.goto(`/app/${screen}`);
+    await field(page, label).fill('500');
+    await page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, 'Save').click();
+    await expect(text(page, 'The server cannot be reached.')).toBeVisible();
+    await field(page, label).fill('50');
+    await button(page, 'Retry').click();
+    await expect(field(page, label)).toHaveCount(0);
+    expect((await admin.get(path)).items).toMatchObject([corrected]);
+  }
 });
 
 test('a capped escrow deposit builds a balance whose movements can be read', async ({ server, openApp }) => {

@@ -7,6 +7,7 @@ import { syncReminders } from '../src/services/reminders/reminderScheduler';
 import { storage } from '../src/services/storage';
 import { vault } from '../src/services/vault';
 import { planReminders } from '#rules/reminders';
+import { createRecord } from '../src/store/createRecord';
 
 test('a reinstalled app does not take up the session that the keychain kept', async () => {
   await vault.write({ user_id: 'someone' });
@@ -43,4 +44,12 @@ test('a change of network wakes the app, and a repeated report of the same one d
   expect(wakesAfter('CELLULAR', true)).toBe(3);
   expect(wakesAfter('WIFI', true)).toBe(4);
   stop();
+});
+
+test('a draft from before a restart amends what its lost save stored', async () => {
+  const api = { post: async () => ({ rate: 900 }) };
+  const amend = async (path) => ({ path, rate: 1900 });
+  expect(await createRecord(api, '/trips', { id: 'a' }, amend)).toEqual({ rate: 900 });
+  const amended = await createRecord(api, '/trips', { id: 'b' }, amend, { mayBeStored: true });
+  expect(amended).toEqual({ path: '/trips/b', rate: 1900 });
 });

@@ -34,7 +34,9 @@ export const createItem = takingTurns(async ({ db, member, body }) => {
 
 export const createClaim = takingTurns(async ({ db, member, body }) => {
   const trip = await findRow(db, 'trips', body.trip_id);
-  ensure(trip?.driver_id === member.id, 'trip_not_yours');
+  // A claim that was stored is confirmed again, even if the trip has gone to another driver since.
+  const repeated = body.id && (await findRow(db, 'items', body.id));
+  ensure((repeated ?? trip)?.driver_id === member.id, 'trip_not_yours');
   const claim = { ...body, driver_id: member.id, kind: 'reimbursement', source: 'claim', status: 'claimed' };
   return addItem(db, member, claim);
 });

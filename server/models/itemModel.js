@@ -39,7 +39,9 @@ export async function listItems(db, { driver_id, trip_id, unsettled, status = un
     driver_id && sql`driver_id = ${driver_id}`,
     trip_id && sql`trip_id = ${trip_id}`,
     status && sql`status = ${status}`,
-    (unsettled || (status && status !== 'accepted')) && sql`settlement_id IS NULL`,
+    // Spelled out, since a partial index cannot be matched against a parameter.
+    status && status !== 'accepted' && sql`status <> 'accepted'`,
+    unsettled && sql`settlement_id IS NULL`,
     cursor && sql`(date, id) < (${cursor[0]}, ${cursor[1]})`,
   ]);
   const items = await db.many(sql`

@@ -7,8 +7,8 @@ export async function changeLedger(request) {
   client.queries.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.topics?.includes('ledger')) });
 }
 
-/** Uploads the item's receipt, if it has one, and then saves the item. */
-export async function saveWithReceipt(method, path, item) {
-  if (item.receipt_key) await sendFile(client.workspace, item.receipt_key);
-  await changeLedger((api) => api[method](path, item));
+/** Uploads an item's receipt, if it has one, and then runs the request that saves the item. */
+export async function saveWithReceipt({ receipt_key }, request) {
+  if (receipt_key) await sendFile(client.workspace, receipt_key);
+  await changeLedger(request);
 }

@@ -125,6 +125,7 @@ export function createWorkspace({ platform, features, stores, queries, credentia
     credentials,
     prefix,
     sync,
+    refetch: refresher.touch,
     setIdentity,
     identity: () => stores.session.getState().identity,
 

@@ -6,6 +6,7 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 import CardNote from './CardNote';
 import ItemRows from './ItemRows';
+import UnsentClaims from './UnsentClaims';
 
 const TITLE = 'Advances and expenses';
 
@@ -21,6 +22,7 @@ export default function TripItems({ trip }) {
     : ['ClaimEditor', { title: 'Claim an expense', detail: 'Lumper, scale or toll, with its receipt' }];
   return (
     <Card title={TITLE} isFlush>
+      <UnsentClaims tripId={trip.id} />
       {query.data ? (
         <ItemRows page={query.data} title={TITLE} filters={filters} />
       ) : (

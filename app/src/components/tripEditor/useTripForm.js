@@ -5,6 +5,7 @@ import { loadGazetteer } from '#rules/places/loadGazetteer';
 import { readTripValues } from '#rules/tripForm/readTripValues';
 import { differingFields } from '#rules/tripForm/tripValues';
 import { client } from '../../store/client';
+import { createRecord } from '../../store/createRecord';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { saveTripEdit } from './saveTripEdit';
 import { useLiveBase } from './useLiveBase';
@@ -24,18 +25,14 @@ const saveTrip = (request) => client.workspace.save('trips', request);
  */
 export function useTripForm({ trip, start, draft }) {
   const navigation = useNavigation();
-  const wasSent = useRef(false);
   const isSaved = useRef(false);
   const baseRef = useRef(start.base);
   const { id } = start;
 
-  async function saveNew(body) {
-    const isRetry = wasSent.current;
-    wasSent.current = true;
-    const created = await saveTrip((api) => api.post('/trips', { ...body, id }));
-    // An earlier try may have arrived although its reply did not, and the form may have changed since.
-    return isRetry ? saveTrip((api) => api.patch(`/trips/${id}`, body)) : created;
-  }
+  // A restored draft may have been sent before the app was closed.
+  const mayBeStored = start.values !== start.base;
+  const saveNew = (body) =>
+    saveTrip((api) => createRecord(api, '/trips', { ...body, id }, (path) => api.patch(path, body), { mayBeStored }));
 
   const form = useSchemaForm({
     schema,

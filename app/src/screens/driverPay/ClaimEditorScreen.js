@@ -1,4 +1,5 @@
 import { dayOf } from '#rules/days';
+import { formatMoney } from '#rules/money';
 import { newClaimSchema } from '#rules/schemas/itemSchemas';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
@@ -6,7 +7,7 @@ import DateBox from '../../components/forms/DateBox';
 import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
 import ReceiptBox from '../../components/items/ReceiptBox';
-import { saveWithReceipt } from '../../store/changeLedger';
+import { client } from '../../store/client';
 import { useCachedRecord } from '../../store/recordHooks';
 import { showDone } from '../../utils/toasts';
 import { useNewId } from '../../utils/useNewId';
@@ -19,8 +20,9 @@ export default function ClaimEditorScreen({ route, navigation }) {
     schema: newClaimSchema,
     defaultValues: { id: useNewId(), trip_id, amount: '', memo: '', date: dayOf(new Date()), receipt_key: null },
     async onSubmit(claim, leave) {
-      await saveWithReceipt('post', '/claims', claim);
-      showDone('Claim sent to the office');
+      const label = [`Claim of ${formatMoney(claim.amount)}`, claim.memo, trip && `trip ${trip.reference}`];
+      await client.workspace.enqueue('claim.add', claim, label.filter(Boolean).join(' · '));
+      showDone('Claim saved. It goes to the office.');
       leave(navigation.goBack);
     },
   });

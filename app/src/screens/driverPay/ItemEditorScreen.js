@@ -5,6 +5,7 @@ import PendingScreen from '../../components/common/PendingScreen';
 import { blankItemFields } from '../../components/items/ItemFields';
 import ItemForm from '../../components/items/ItemForm';
 import { saveWithReceipt } from '../../store/changeLedger';
+import { createRecord } from '../../store/createRecord';
 import { useItem } from '../../store/ledgerHooks';
 import { useCachedRecord } from '../../store/recordHooks';
 import { useNewId } from '../../utils/useNewId';
@@ -17,13 +18,16 @@ function NewItem({ driverId, tripId, navigation }) {
   const form = useSchemaForm({
     schema: newItemSchema,
     defaultValues: { ...BLANK_ITEM, ...blankItemFields(kind), ...links, date: dayOf(new Date()) },
-    onSubmit: (item, leave) => saveWithReceipt('post', '/items', item).then(() => leave(navigation.goBack)),
+    async onSubmit(item, leave) {
+      await saveWithReceipt(item, (api) => createRecord(api, '/items', item, (path) => api.patch(path, item)));
+      leave(navigation.goBack);
+    },
   });
   return <ItemForm form={form} title="New item" driverId={driverId} tripId={tripId} />;
 }
 
 function StoredItem({ item }) {
-  const save = (changes) => saveWithReceipt('patch', `/items/${item.id}`, changes);
+  const save = (changes) => saveWithReceipt(changes, (api) => api.patch(`/items/${item.id}`, changes));
   const form = useRecordForm({ schema: itemEditSchema, record: item, save });
   return <ItemForm form={form} title="Edit item" driverId={item.driver_id} tripId={item.trip_id} />;
 }

@@ -7,20 +7,19 @@ import ItemRow from '../../components/items/ItemRow';
 import { useMemberName } from '../../store/recordHooks';
 import { useServerList } from '../../store/serverHooks';
 
-const renderItem = ({ item }) => (
-  <Card isFlush>
-    <ItemRow item={item} isLast />
-  </Card>
-);
-
 export default function ItemListScreen({ route }) {
   const { title = 'Items', ...filters } = route.params ?? {};
   const list = useServerList('/items', { params: filters, topics: ['ledger'] });
+  const isForFleet = !filters.driver_id && !filters.trip_id;
   return (
     <Screen title={title} subtitle={useMemberName(filters.driver_id)}>
       <List
         data={list.items}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <Card isFlush>
+            <ItemRow item={item} hasDriver={isForFleet} isLast />
+          </Card>
+        )}
         initialNumToRender={10}
         onEndReached={list.loadMore}
         ListEmptyComponent={

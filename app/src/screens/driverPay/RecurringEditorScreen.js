@@ -12,6 +12,7 @@ import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
 import ItemFields, { blankItemFields } from '../../components/items/ItemFields';
 import { changeLedger } from '../../store/changeLedger';
+import { createRecord } from '../../store/createRecord';
 import { useRecurringItems } from '../../store/ledgerHooks';
 import { useMemberName } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
@@ -38,13 +39,18 @@ function EndFields({ form }) {
   );
 }
 
+/** A stored rule's schedule cannot be edited, so an earlier try is replaced. */
+function addRule(api, rule) {
+  const replace = (path) => api.delete(path).then(() => api.post('/recurring-items', rule));
+  return createRecord(api, '/recurring-items', rule, replace);
+}
+
 function NewRule({ driverId, navigation }) {
   const defaults = { every: 'week', starts_on: dayOf(new Date()), cap: '', ends_on: null };
   const form = useSchemaForm({
     schema: newRecurringSchema,
     defaultValues: { id: useNewId(), driver_id: driverId, ...blankItemFields('insurance'), ...defaults },
-    onSubmit: (rule, leave) =>
-      changeLedger((api) => api.post('/recurring-items', rule)).then(() => leave(navigation.goBack)),
+    onSubmit: (rule, leave) => changeLedger((api) => addRule(api, rule)).then(() => leave(navigation.goBack)),
   });
   return (
     <FormScreen form={form} title="New recurring item" subtitle={useMemberName(driverId)}>

@@ -10,6 +10,7 @@ import Field from '../../components/forms/Field';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import { client } from '../../store/client';
+import { createRecord } from '../../store/createRecord';
 import { useCompanyRecord } from '../../store/recordHooks';
 import { askToConfirm } from '../../utils/askToConfirm';
 import { leaveIfStillOpen } from '../../utils/leaveIfStillOpen';
@@ -42,9 +43,10 @@ function VinWarning({ control }) {
 function EquipmentForm({ kind, unit, navigation }) {
   const name = `${kind}s`;
   const id = useNewId();
+  const add = (api, fields) => createRecord(api, `/${name}`, { ...fields, id }, (path) => api.patch(path, fields));
   const send = (changes) =>
     client.workspace.save(name, (api) =>
-      unit ? api.patch(`/${name}/${unit.id}`, changes) : api.post(`/${name}`, { id, ...changes }),
+      unit ? api.patch(`/${name}/${unit.id}`, changes) : add(api, { ...BLANK, ...changes }),
     );
   const form = useRecordForm({
     schema: kind === 'truck' ? truckSchema : trailerSchema,

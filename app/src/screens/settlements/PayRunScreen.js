@@ -11,6 +11,7 @@ import List from '../../components/common/List';
 import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
 import SubmitBar from '../../components/forms/SubmitBar';
+import OpenClaimsNotice from '../../components/items/OpenClaimsNotice';
 import PayRunRow from '../../components/settlements/payRun/PayRunRow';
 import PayRunSummary from '../../components/settlements/payRun/PayRunSummary';
 import SelectionBar from '../../components/settlements/payRun/SelectionBar';
@@ -60,6 +61,7 @@ export default function PayRunScreen() {
       <Card style={tw`pb-2`}>
         <PeriodFields form={form} fault={fault} />
       </Card>
+      <OpenClaimsNotice />
       {hasRows && <PayRunSummary settlements={settlements} selected={selection.selected} onSelect={selection.select} />}
     </View>
   );

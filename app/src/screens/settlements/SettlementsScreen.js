@@ -6,6 +6,7 @@ import FloatingButton from '../../components/common/FloatingButton';
 import List from '../../components/common/List';
 import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
+import OpenClaimsNotice from '../../components/items/OpenClaimsNotice';
 import OfficeShortcuts from '../../components/settlements/list/OfficeShortcuts';
 import SettlementFilters from '../../components/settlements/list/SettlementFilters';
 import SettlementRow from '../../components/settlements/list/SettlementRow';
@@ -42,6 +43,7 @@ export default function SettlementsScreen({ navigation }) {
   const header = (
     <View style={tw`gap-3`}>
       {isForOffice && <OfficeShortcuts />}
+      {isForOffice && <OpenClaimsNotice />}
       {payeeId && <UnpaidBanner driverId={payeeId} isOnlyIfOwed={isKnown && !hasHistory} />}
       <WeeklyNetCard driverId={filters.driver_id} />
       {hasHistory && <SettlementFilters filters={filters} onChange={setFilters} isForOffice={isForOffice} />}

@@ -1,4 +1,5 @@
 import { latestFirst } from '#rules/settlementList';
+import { sendFile, UPLOAD_LANE } from '../../services/files/fileTransfer';
 
 const isPaid = ({ status }) => status === 'paid';
 
@@ -9,6 +10,16 @@ export const settlementFeature = {
       path: '/settlements',
       maxBytes: 800_000,
       keepFirst: (left, right) => isPaid(left) - isPaid(right) || latestFirst(left, right),
+    },
+  },
+  outboxKinds: {
+    'claim.add': {
+      lane: UPLOAD_LANE,
+      async send({ payload }, workspace) {
+        await sendFile(workspace, payload.receipt_key);
+        await workspace.api.post('/claims', payload);
+        workspace.refetch('ledger');
+      },
     },
   },
 };

@@ -6,6 +6,7 @@ import { invalidFields } from '#rules/Refusal';
 import { newSettlementSchema, settlementEditSchema } from '#rules/schemas/settlementSchemas';
 import { settlementSheet } from '#rules/settlementSheet';
 import { client } from '../../../store/client';
+import { createRecord } from '../../../store/createRecord';
 import { useCachedRecord } from '../../../store/recordHooks';
 import { useServerData } from '../../../store/serverHooks';
 import { useNewId } from '../../../utils/useNewId';
@@ -66,7 +67,7 @@ export function useSettlementEditor(settlement, { driverId, day }) {
     const { id, version } = await client.workspace.save('settlements', (api) =>
       storedId
         ? api.patch(`/settlements/${storedId}`, { ...body, version: seenVersion })
-        : api.post('/settlements', { ...body, id: newId }),
+        : createRecord(api, '/settlements', { ...body, id: newId }, (path) => api.patch(path, body)),
     );
     if (isNew) return leave(() => navigation.replace('SettlementDetail', { id }));
     setSeenVersion(version);
