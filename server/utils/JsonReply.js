@@ -4,8 +4,4 @@ export class JsonReply {
     const head = Buffer.from(`{${JSON.stringify(name)}:`);
     this.bytes = Buffer.concat([head, ...parts, Buffer.from(`,${JSON.stringify(fields).slice(1)}`)]);
   }
-
-  toJSON() {
-    return JSON.parse(this.bytes);
-  }
 }

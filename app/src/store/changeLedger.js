@@ -1,10 +1,11 @@
 import { sendFile } from '../services/files/fileTransfer';
 import { client } from './client';
+import { refetchTopics } from './queryRefresher';
 
 /** Runs a request that changes items or recurring items, and refetches what shows them without waiting for the socket. */
 export async function changeLedger(request) {
   await request(client.workspace.api);
-  client.queries.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.topics?.includes('ledger')) });
+  refetchTopics(client.queries, ['ledger']);
 }
 
 /** Uploads an item's receipt, if it has one, and then runs the request that saves the item. */

@@ -1,6 +1,10 @@
 const GATHER_MS = 250;
 
-/** Refetches the open server queries that depend on a topic, once for a burst of changes. */
+/** Refetches the open server queries that depend on any of some topics. */
+export const refetchTopics = (queries, topics) =>
+  queries.invalidateQueries({ predicate: ({ meta }) => topics.some((topic) => meta?.topics?.includes(topic)) });
+
+/** Does so once for a burst of changes. */
 export function createQueryRefresher(queries, clock) {
   const topics = new Set();
   let timer = null;
@@ -9,7 +13,7 @@ export function createQueryRefresher(queries, clock) {
     const changed = [...topics];
     topics.clear();
     timer = null;
-    queries.invalidateQueries({ predicate: ({ meta }) => changed.some((topic) => meta?.topics?.includes(topic)) });
+    refetchTopics(queries, changed);
   }
 
   return {

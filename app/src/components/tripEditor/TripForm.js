@@ -13,7 +13,7 @@ import MilesFields from './MilesFields';
 import PayFields from './PayFields';
 import StopList from './StopList';
 import TripPreview from './TripPreview';
-import { useTripForm } from './useTripForm';
+import { isRestored, useTripForm } from './useTripForm';
 
 const LOCKED = 'This trip is in a settlement, so its driver, stops, miles and pay are locked until it is taken out.';
 
@@ -21,7 +21,6 @@ export default function TripForm({ trip, start, draft, onStartOver }) {
   const form = useTripForm({ trip, start, draft });
   const saved = trip ?? BLANK_TRIP;
   const isLocked = Boolean(saved.settlement_id);
-  const isRestored = start.values !== start.base;
   return (
     <TripPreview form={form} saved={saved}>
       <DraftKeeper form={form} draft={draft} />
@@ -32,7 +31,7 @@ export default function TripForm({ trip, start, draft, onStartOver }) {
         isGuarded={false}
         summary={<LiveSummary />}
       >
-        {isRestored && (
+        {isRestored(start) && (
           <Notice text="This is your unsaved draft." action={{ title: 'Discard', onPress: onStartOver }} />
         )}
         {isLocked && <Notice icon="lock-outline" text={LOCKED} />}

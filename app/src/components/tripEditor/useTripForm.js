@@ -17,6 +17,9 @@ const schema = z.any().transform(async (values, context) => {
   return body;
 });
 
+/** Whether the editor opened on a stored draft. */
+export const isRestored = (start) => start.values !== start.base;
+
 const saveTrip = (request) => client.workspace.save('trips', request);
 
 /**
@@ -30,7 +33,7 @@ export function useTripForm({ trip, start, draft }) {
   const { id } = start;
 
   // A restored draft may have been sent before the app was closed.
-  const mayBeStored = start.values !== start.base;
+  const mayBeStored = isRestored(start);
   const saveNew = (body) =>
     saveTrip((api) => createRecord(api, '/trips', { ...body, id }, (path) => api.patch(path, body), { mayBeStored }));
 

@@ -5,6 +5,7 @@ import { copiedTripValues, newTripValues, tripValuesOf } from '#rules/tripForm/t
 import PendingScreen from '../../components/common/PendingScreen';
 import TripForm from '../../components/tripEditor/TripForm';
 import { useSoleDriverId } from '../../components/tripEditor/useSoleDriverId';
+import { isRestored } from '../../components/tripEditor/useTripForm';
 import { platform } from '../../services/platform';
 import { client } from '../../store/client';
 import { useCollection, useEquipment, useMembers, useRecord } from '../../store/recordHooks';
@@ -33,15 +34,7 @@ function Editor({ trip, original, draftName }) {
     setStart(freshStart());
   }
 
-  return (
-    <TripForm
-      key={String(start.values === start.base)}
-      trip={trip}
-      start={start}
-      draft={draft}
-      onStartOver={startOver}
-    />
-  );
+  return <TripForm key={String(isRestored(start))} trip={trip} start={start} draft={draft} onStartOver={startOver} />;
 }
 
 /** Creates a trip, edits the one with `id`, or starts a new one from `copyOf`. */
