@@ -73,7 +73,9 @@ test('a driver claims an expense with no signal, and later sees the office accep
 
   await expect(text(office, '1 claim to answer')).toBeVisible();
   await button(office, 'Answer').click();
-  await button(office, /Open claim.*Minh Nguyễn.*<b>Lumper<\/b>/).click();
+  await expect(button(office, /Open claim.*Minh Nguyễn.*<b>Lumper<\/b>/)).toBeVisible();
+  await office.goto(`/app/drivers/${driver.member.id}`);
+  await button(office, /Open claim.*<b>Lumper<\/b>/).click();
   await expect(button(office, 'Open Receipt')).toBeVisible();
   await button(office, 'Accept').click();
   await expect(button(phone, /Accepted claim.*\$85\.00/)).toBeVisible();

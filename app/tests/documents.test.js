@@ -160,6 +160,8 @@ test('acceptance 11: with the camera denied, Scan offers Files and Photos', asyn
   );
   await tap('Share');
   await waitFor(() => expect(shareAsync.mock.lastCall[0]).toMatch(/Bill of lading - Trip L-7\.pdf$/), PATIENCE);
+  act(() => screen.UNSAFE_getByType('Pdf').props.onError());
+  await see('This PDF cannot be shown');
 });
 
 test('refusing the camera when asked leaves Files and Photos on offer', async () => {

@@ -136,6 +136,7 @@ test('a backup taken amid writes holds whole trips, and all that were confirmed 
 });
 
 test('the command explains itself, and does not back up a folder that holds nothing', async () => {
+  await assert.rejects(runCommand({}, 'restore'), { code: 2, stderr: /Usage/ });
   await assert.rejects(runCommand({}, 'backup', '--force'), { code: 2, stderr: /Usage/ });
   await assert.rejects(runCommand({ DATA_DIR: shelf }, 'backup', 'empty.tar.gz'), {
     code: 1,
